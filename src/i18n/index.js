@@ -1,0 +1,46 @@
+import { I18n } from "i18n-js";
+
+import about from "./en/about.json";
+import access from "./en/access.json";
+import board from "./en/board.json";
+import boards from "./en/boards.json";
+import common from "./en/common.json";
+import gate from "./en/gate.json";
+import grading from "./en/grading.json";
+import learners from "./en/learners.json";
+import lessons from "./en/lessons.json";
+import practice from "./en/practice.json";
+import scrapbook from "./en/scrapbook.json";
+import settings from "./en/settings.json";
+import transfer from "./en/transfer.json";
+import voices from "./en/voices.json";
+import worksheets from "./en/worksheets.json";
+
+const i18n = new I18n({
+  en: {
+    about,
+    access,
+    board,
+    boards,
+    common,
+    gate,
+    grading,
+    learners,
+    lessons,
+    practice,
+    scrapbook,
+    settings,
+    transfer,
+    voices,
+    worksheets,
+  },
+});
+
+/**
+ * Returns the user text for `translationKey`, whose first segment is the name of a file in en/.
+ * @param {string} translationKey
+ * @param {object} [values] Replacements for `%{name}` placeholders; `count` selects the plural.
+ */
+export function t(translationKey, values) {
+  return i18n.t(translationKey, values);
+}
