@@ -1,7 +1,7 @@
 module.exports = function configureBabel(api) {
-  api.cache(true);
   return {
     presets: ["babel-preset-expo"],
-    plugins: [["module-resolver", { alias: { "@": `${__dirname}/src` } }]],
+    // Jest's CommonJS runtime has no import(); Metro implements it in the app.
+    plugins: api.env("test") ? ["dynamic-import-node"] : [],
   };
 };
