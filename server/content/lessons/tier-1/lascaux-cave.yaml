@@ -1,7 +1,7 @@
 title: The Painted Cave
 tier: 1
 steps:
-  - read: In 1940, four teenagers in France squeezed down a hole in the woods. Their lamp lit up walls covered in horses, deer and bulls.
+  - read: In 1940, four teenagers in France squeezed down a hole in the woods. Their lamp lit up a cave covered in horses, deer and bulls.
   - spell: How many teenagers went down the hole?
     answer: 4
     acceptedAnswers: [four]

@@ -11,7 +11,7 @@ steps:
     acceptedAnswers: [three]
   - spell: Which one could scholars already read?
     answer: Greek
-  - read: Royal names were the clue, because each was drawn inside an oval. In 1822, Jean-Francois Champollion showed that many of the signs stand for sounds. The words had been there all along.
+  - read: Royal names were the clue, because each was drawn inside an oval. In 1822, Jean-François Champollion showed that many of the signs stand for sounds. The words had been there all along.
   - spell: Spell "clue".
     answer: clue
   - spell: What helps when someone is trying to understand you?

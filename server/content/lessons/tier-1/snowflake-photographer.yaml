@@ -1,7 +1,7 @@
 title: The Farmer Who Photographed Snow
 tier: 1
 steps:
-  - read: Wilson Bentley grew up on a farm in Vermont. As a teenager he tried to draw snowflakes under a microscope, but they vanished before he could finish.
+  - read: Wilson Bentley grew up on a Vermont farm and loved snow. As a teenager he tried to draw snowflakes under a microscope, but they vanished before he could finish.
   - spell: Spell "snow".
     answer: snow
   - read: In 1885 he managed to photograph one. He worked in the cold, caught flakes on a black tray and held his breath so that they would not melt.

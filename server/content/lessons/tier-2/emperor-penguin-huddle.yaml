@@ -5,7 +5,7 @@ steps:
   - spell: Which parent keeps the egg?
     answer: father
     acceptedAnswers: [the father, dad, male]
-  - read: He balances it on his feet under a flap of warm skin for about two months. Counting the time before, he may go four months without food.
+  - read: He balances it on his feet under a flap of warm skin for about two months. From his arrival to her return, he may go four months without food.
   - spell: For about how many months does he hold the egg?
     answer: 2
     acceptedAnswers: [two]

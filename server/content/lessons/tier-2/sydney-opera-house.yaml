@@ -1,7 +1,7 @@
 title: A Roof Nobody Knew How to Build
 tier: 2
 steps:
-  - read: In 1957, Jorn Utzon of Denmark won a contest to design an opera house for Sydney. His sketches showed white shells like sails on the harbor.
+  - read: In 1957, Jørn Utzon of Denmark won a contest to design an opera house for Sydney. His sketches showed white shells like sails on the harbor.
   - spell: Which country was Utzon from?
     answer: Denmark
   - read: For years, engineers could not find a practical way to build the curves. The answer was to cut every shell from the same imaginary sphere, like pieces of one orange.

@@ -1,0 +1,18 @@
+title: Building a Bridge From a Window
+tier: 3
+steps:
+  - read: When it opened in 1883, the Brooklyn Bridge was the longest suspension bridge in the world. Its deck hangs from four great cables of steel wire.
+  - spell: What type of bridge is it?
+    answer: suspension
+    acceptedAnswers: [suspension bridge, a suspension bridge]
+  - spell: How many main cables hold it up?
+    answer: 4
+    acceptedAnswers: [four]
+  - read: The chief engineer, Washington Roebling, was disabled by working in pressurized chambers under the river. For over a decade he followed the work from his window through a telescope.
+  - spell: What did he use to watch the work?
+    answer: telescope
+    acceptedAnswers: [a telescope]
+  - read: His wife, Emily, mastered the engineering, dealt with officials and managed the project day to day. When it was finished, she was the first to ride across.
+  - spell: Spell "engineering".
+    answer: engineering
+  - spell: What does a leader really need to be able to do?
