@@ -1,7 +1,4 @@
-// Writes a production build of the dev entry point to dev/dist.
-import path from "node:path";
+// Arguments go to `expo export`, for example --clear or --source-maps.
+import { buildPreview } from "./lib/expo";
 
-import { exportProject } from "./lib/expo";
-import { PREVIEW_DIRECTORY } from "./lib/paths";
-
-exportProject(path.dirname(PREVIEW_DIRECTORY), ["--platform", "web", ...process.argv.slice(2)]);
+buildPreview(process.argv.slice(2));

@@ -1,4 +1,4 @@
-// Serves dev/dist on the loopback interface. Options: --port N, --feed-url URL.
+// Serves dev/dist on the loopback interface. Options: --port N, --feed-url URL, --no-feed.
 import { parseArgs } from "node:util";
 
 import { DEFAULT_FEED_PORT, startStaticPreview } from "../dev/server/previewServer";
@@ -10,11 +10,12 @@ runScript(async () => {
     options: {
       port: { type: "string", default: process.env.PREVIEW_PORT ?? "8082" },
       "feed-url": { type: "string", default: defaultFeedUrl },
+      "no-feed": { type: "boolean" },
     },
   });
   const { url } = await startStaticPreview({
     port: Number(values.port),
-    feedUrl: values["feed-url"],
+    feedUrl: values["no-feed"] ? null : values["feed-url"],
   });
   console.log(`Preview: ${url} (sample learners: ${url}/?seed=demo)`);
 });

@@ -12,7 +12,7 @@ export const DEFAULT_FEED_PORT = 8080;
 const HOST = "127.0.0.1";
 const DEVELOPMENT_PAGE_PATH = path.join(__dirname, "development.html");
 
-/** Serves the production build in dev/dist. Port 0 selects a free port. */
+/** Serves the build in dev/dist. Port 0 selects a free port; without `feedUrl`, /feed is 502. */
 export function startStaticPreview({ port, feedUrl }) {
   const pagePath = path.join(PREVIEW_DIRECTORY, "index.html");
   if (!fs.existsSync(pagePath)) {
@@ -35,7 +35,10 @@ export function startDevelopmentPreview({ port, feedUrl, metroUrl }) {
 
 function createPreviewApp(feedUrl) {
   const app = express();
-  app.use("/feed", createProxy(feedUrl));
+  app.use(
+    "/feed",
+    feedUrl ? createProxy(feedUrl) : (request, response) => response.sendStatus(502),
+  );
   // tesseract.js loads these from a CDN unless it is given local paths.
   app.use("/ocr/core", servePackageDirectory("tesseract.js-core", "."));
   app.use("/ocr/lang", servePackageDirectory("@tesseract.js-data/eng", "4.0.0_best_int"));
