@@ -24,7 +24,7 @@ module.exports = {
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   transform: {
     "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"],
-    "\\.(bin|txt|wasm)$": "jest-expo/src/preset/assetFileTransformer.js",
+    "\\.(bin|html|txt|wasm)$": "jest-expo/src/preset/assetFileTransformer.js",
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
