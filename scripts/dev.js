@@ -12,12 +12,11 @@ import { findFreePort, startProcess } from "./lib/processes";
 import { runScript } from "./lib/script";
 
 const LOOPBACK_ADDRESS = "127.0.0.1";
-const {
-  DATABASE_URL = "postgres://localhost:5432/letterlark_dev?sslmode=disable",
-  FEED_PORT = String(DEFAULT_FEED_PORT),
-  METRO_PORT = "8081",
-  PREVIEW_PORT = "8082",
-} = process.env;
+const DATABASE_URL =
+  process.env.DATABASE_URL ?? "postgres://localhost:5432/letterlark_dev?sslmode=disable";
+const FEED_PORT = process.env.FEED_PORT ?? String(DEFAULT_FEED_PORT);
+const METRO_PORT = process.env.METRO_PORT ?? "8081";
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? "8082";
 
 function findLanAddress() {
   const addresses = Object.values(os.networkInterfaces()).flat();
