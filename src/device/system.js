@@ -1,0 +1,21 @@
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { Linking, Platform } from "react-native";
+
+import { letterlarkDevice } from "../../modules/letterlark-device";
+
+const KEEP_AWAKE_TAG = "spelling";
+
+export const system = {
+  appVersion: Constants.expoConfig?.version,
+  createId: () => randomUUID(),
+  openSettings: () => Linking.openSettings(),
+  keepScreenAwake: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),
+  allowScreenSleep: () => deactivateKeepAwake(KEEP_AWAKE_TAG),
+
+  /** On Android the manifest excludes the data. */
+  async excludeDataFromBackup() {
+    if (Platform.OS === "ios") await letterlarkDevice.excludeDataFromBackup();
+  },
+};
