@@ -1,0 +1,48 @@
+import { getHeaderKey } from "./boilerplate";
+import { splitInlineAnswer } from "./inlineAnswers";
+import { asksForAnswer, countWords, startsLowercase, startsWithInstruction } from "./phrases";
+import { collapseWhitespace } from "./textLines";
+
+const MAX_TITLE_LENGTH = 100;
+const MAX_SHORT_TITLE_WORD_COUNT = 6;
+const TITLE_LABEL = /^(?:(?:title|worksheet|topic) ?:|#{1,6})\s{1,3}(?=\S)/i;
+
+function isTitleCase(text) {
+  const longWords = text.split(/\s+/).filter((word) => word.length > 3);
+  return longWords.length > 0 && !longWords.some(startsLowercase);
+}
+
+function isTitle([line, nextLine], hasMarkedQuestions) {
+  const { kind, text } = line;
+  if (text.length > MAX_TITLE_LENGTH || kind === "question") return false;
+  if (TITLE_LABEL.test(text)) return true;
+  if (kind !== "text" || !nextLine || !/\p{L}{2}/u.test(text)) return false;
+  if (["answer", "blank"].includes(nextLine.kind)) return false;
+  if (asksForAnswer(splitInlineAnswer(text).prompt)) return hasMarkedQuestions && isTitleCase(text);
+  if (/[.,]$/.test(text) || /^questions:?$/i.test(text)) return false;
+  if (isTitleCase(text)) return true;
+  if (nextLine.kind === "text" && startsLowercase(nextLine.text)) {
+    return countWords(text) <= 3 && !startsLowercase(text);
+  }
+  if (startsWithInstruction(text)) return hasMarkedQuestions && !text.endsWith(":");
+  const standsAlone = nextLine.followsEmptyLine || nextLine.kind !== "text";
+  return standsAlone || countWords(text) <= MAX_SHORT_TITLE_WORD_COUNT;
+}
+
+/**
+ * Takes the title from the first marked line, and drops the lines that repeat it.
+ * @param {object[]} lines
+ * @param {{ hasMarkedQuestions: boolean }} options If false, the first line may be a question.
+ * @returns {{ title: string | null, bodyLines: object[] }}
+ */
+export function extractTitle(lines, { hasMarkedQuestions }) {
+  if (lines.length === 0 || !isTitle(lines, hasMarkedQuestions)) {
+    return { title: null, bodyLines: lines };
+  }
+  const title = collapseWhitespace(lines[0].text.replace(TITLE_LABEL, "").replace(/:$/, ""));
+  const titleKey = getHeaderKey(title);
+  // A one-word title can also be the answer on a line of its own.
+  const isRepeat = (line) =>
+    line.kind === "text" && line.text.includes(" ") && getHeaderKey(line.text) === titleKey;
+  return { title, bodyLines: lines.slice(1).filter((line) => !isRepeat(line)) };
+}
