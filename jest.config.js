@@ -2,6 +2,7 @@ const expoPreset = require("jest-expo/jest-preset");
 
 // Name prefixes of the packages that ship untranspiled source or only ES modules.
 const TRANSFORMED_PACKAGES = [
+  "@bjorn3/browser_wasi_shim",
   "@exodus/bytes",
   "@expo",
   "@react-native",

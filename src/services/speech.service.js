@@ -1,8 +1,19 @@
 import { getCharacterName } from "@/domain/speech/characterNames";
 import { prepareUtterances } from "@/domain/speech/utterances";
+import { parsePremiumVoiceId } from "@/domain/speech/voiceIds";
 
+import { createPremiumEngine } from "./speech/premiumEngine";
 import { createSpeechStatus } from "./speech/speechStatus";
 import { createSystemEngine } from "./speech/systemEngine";
+
+/**
+ * The interface of an engine. It resolves when the last utterance ends or `signal` aborts, and
+ * rejects at the first utterance that it cannot speak.
+ * @callback SpeakUtterances
+ * @param {string[]} utterances
+ * @param {{ voiceId: string, rate: number, signal: AbortSignal, onUtteranceEnd?: Function }} options
+ * @returns {Promise<void>}
+ */
 
 const DEFAULT_VOICE = { voiceId: "", rate: 1, pronunciations: [] };
 
@@ -15,47 +26,78 @@ function logError(error) {
  * The only owner of speech. It needs no database, and no function of it throws or rejects:
  * failures appear in `getStatus()`.
  */
-export function createSpeechService({ adapters }) {
+export function createSpeechService({ adapters, webViews }) {
   const { getStatus, updateStatus, subscribe } = createSpeechStatus();
   const systemEngine = createSystemEngine({ speech: adapters.speech, onError: logError });
+  const premiumEngine = createPremiumEngine({ adapters, webViews, onError: logError });
   let voice = DEFAULT_VOICE;
   let activeRequest = null;
   let clickPlayer = null;
 
-  async function speakWithFallback(utterances, signal) {
-    const { voiceId, rate } = voice;
-    let hasFallenBack = false;
-    for (const utterance of utterances) {
-      if (!hasFallenBack) {
-        try {
-          await systemEngine.speak(utterance, { voiceId, rate, signal });
-        } catch (error) {
-          logError(error);
-          hasFallenBack = true;
-        }
-      }
-      if (hasFallenBack) await systemEngine.speak(utterance, { voiceId: "", rate, signal });
-      if (signal.aborted) return;
-      updateStatus({ isUsingFallback: hasFallenBack && voiceId !== "", hasFailed: false });
+  const getEngine = (voiceId) => (parsePremiumVoiceId(voiceId) ? premiumEngine : systemEngine);
+  const loadSelectedVoice = () => premiumEngine.selectVoice(voice.voiceId).catch(logError);
+
+  async function speakWithFallback(text, signal) {
+    const { voiceId, rate, pronunciations } = voice;
+    const remaining = prepareUtterances(text, pronunciations);
+    const speakRemaining = (speakerId) =>
+      getEngine(speakerId).speakUtterances([...remaining], {
+        voiceId: speakerId,
+        rate,
+        signal,
+        onUtteranceEnd() {
+          remaining.shift();
+          if (signal.aborted) return;
+          updateStatus({ isUsingFallback: speakerId !== voiceId, hasFailed: false });
+        },
+      });
+    try {
+      await speakRemaining(voiceId);
+    } catch (error) {
+      logError(error);
+      if (!signal.aborted) await speakRemaining("");
     }
   }
 
-  async function runRequest(text, { isFeedback = false, messageId = null } = {}) {
-    if (isFeedback && activeRequest && !activeRequest.isFeedback) return;
+  /** Makes `speak` the only active request, and resolves to its result. */
+  async function runRequest({ isFeedback = false, messageId = null }, speak) {
     activeRequest?.controller.abort();
     const request = { isFeedback, controller: new AbortController() };
-    const { signal } = request.controller;
     activeRequest = request;
     updateStatus({ speakingMessageId: messageId });
     try {
-      await speakWithFallback(prepareUtterances(text, voice.pronunciations), signal);
+      return await speak(request.controller.signal);
+    } finally {
+      if (activeRequest === request) {
+        activeRequest = null;
+        updateStatus({ speakingMessageId: null });
+      }
+    }
+  }
+
+  function speakText(text, requestOptions) {
+    return runRequest(requestOptions, (signal) =>
+      speakWithFallback(text, signal).catch((error) => {
+        logError(error);
+        if (!signal.aborted) updateStatus({ hasFailed: true });
+      }),
+    );
+  }
+
+  function speakFeedback(text) {
+    if (!activeRequest || activeRequest.isFeedback) speakText(text, { isFeedback: true });
+  }
+
+  async function speakSample(text, voiceId, signal) {
+    try {
+      if (parsePremiumVoiceId(voiceId)) await premiumEngine.waitUntilReady(voiceId);
+      if (signal.aborted) return true;
+      const utterances = prepareUtterances(text, voice.pronunciations);
+      await getEngine(voiceId).speakUtterances(utterances, { voiceId, rate: voice.rate, signal });
+      return true;
     } catch (error) {
       logError(error);
-      if (!signal.aborted) updateStatus({ hasFailed: true });
-    }
-    if (activeRequest === request) {
-      activeRequest = null;
-      updateStatus({ speakingMessageId: null });
+      return signal.aborted;
     }
   }
 
@@ -68,11 +110,12 @@ export function createSpeechService({ adapters }) {
     getStatus,
     subscribe,
 
-    /** Lets audio play in silent mode, and reads the system voices. Call it once. */
+    /** Lets audio play in silent mode, reads the system voices and clears the cache. Call once. */
     async start() {
       await Promise.all([
         adapters.audio.configureSession().catch(logError),
         systemEngine.refreshVoices().catch(logError),
+        premiumEngine.clearCache().catch(logError),
       ]);
     },
 
@@ -83,26 +126,52 @@ export function createSpeechService({ adapters }) {
     configureVoice({ voiceId = "", rate = 1, pronunciations = [] }) {
       if (voiceId !== voice.voiceId) updateStatus({ isUsingFallback: false });
       voice = { voiceId, rate, pronunciations };
+      loadSelectedVoice();
     },
 
     /** Replaces whatever is speaking. Resolves when the message ends or is stopped. */
     speakMessage(text, { messageId = "message" } = {}) {
-      return runRequest(text, { messageId });
+      return speakText(text, { messageId });
     },
 
     /** Speaks at once, interrupting anything. */
     speakQuickWord(text) {
-      runRequest(text);
+      speakText(text, {});
     },
 
     /** Speaks a letter, digit or symbol by name, under the rules of `speakFeedback`. */
     speakCharacter(character) {
-      runRequest(getCharacterName(character), { isFeedback: true });
+      speakFeedback(getCharacterName(character));
     },
 
     /** Replaces earlier feedback, and is dropped while a message or quick word is speaking. */
-    speakFeedback(text) {
-      runRequest(text, { isFeedback: true });
+    speakFeedback,
+
+    /**
+     * Speaks `text` in any voice without selecting it, and with no fallback.
+     * @returns {Promise<boolean>} false if the voice could not speak.
+     */
+    async previewVoice(text, { voiceId, messageId }) {
+      const wasSpoken = await runRequest({ messageId }, (signal) =>
+        speakSample(text, voiceId, signal),
+      );
+      if (!activeRequest) loadSelectedVoice();
+      return wasSpoken;
+    },
+
+    /** Reads the selected voice's files again, after a voice is installed or removed. */
+    async reloadVoice() {
+      await premiumEngine.unloadVoice();
+      updateStatus({ isUsingFallback: false });
+      await loadSelectedVoice();
+    },
+
+    /** Resolves to the system voices that work offline, or to none if the engine fails. */
+    listSystemVoices() {
+      return systemEngine.refreshVoices().catch((error) => {
+        logError(error);
+        return [];
+      });
     },
 
     stopSpeech() {

@@ -6,7 +6,7 @@ const LETTER_NAMES = {
   t: "tee", u: "you", v: "vee", w: "double you", x: "ex", y: "why", z: "zee",
 };
 
-const SYMBOL_NAMES = {
+export const SYMBOL_NAMES = {
   " ": "space",
   ".": "period",
   ",": "comma",

@@ -3,6 +3,8 @@ import { applyPronunciations } from "./pronunciations";
 
 /** Keeps synthesis quick to start, and is far below Android's input limit of 4,000 characters. */
 export const MAX_UTTERANCE_LENGTH = 120;
+// A sentence that has to be split starts with a shorter part, which is ready sooner.
+const FIRST_PART_LENGTH = 50;
 
 const SENTENCE_BOUNDARY = /(?<=[.?!]["”]?)(?<!\b(?:mr|mrs|ms|dr|st)\.)\s+|\n/;
 const ONLY_PUNCTUATION = /^[\s.,?!':\-/]+$/;
@@ -21,19 +23,20 @@ function spellOutLetters(sentence) {
   return sentence.replace(/(?<=^|\s)a(?=[.,?!]|$)/g, getCharacterName);
 }
 
-function findSplitIndex(sentence) {
-  const head = sentence.slice(0, MAX_UTTERANCE_LENGTH + 1);
+function findSplitIndex(sentence, maxLength) {
+  const head = sentence.slice(0, maxLength + 1);
   const clauseIndex = head.lastIndexOf(", ") + 1;
-  if (clauseIndex > MAX_UTTERANCE_LENGTH / 3) return clauseIndex;
+  if (clauseIndex > maxLength / 3) return clauseIndex;
   const spaceIndex = head.lastIndexOf(" ");
-  return spaceIndex > 0 ? spaceIndex : MAX_UTTERANCE_LENGTH;
+  return spaceIndex > 0 ? spaceIndex : maxLength;
 }
 
 function splitLongSentence(sentence) {
   const parts = [];
   let remainder = sentence;
   while (remainder.length > MAX_UTTERANCE_LENGTH) {
-    const splitIndex = findSplitIndex(remainder);
+    const maxLength = parts.length === 0 ? FIRST_PART_LENGTH : MAX_UTTERANCE_LENGTH;
+    const splitIndex = findSplitIndex(remainder, maxLength);
     parts.push(remainder.slice(0, splitIndex));
     remainder = remainder.slice(splitIndex).trimStart();
   }

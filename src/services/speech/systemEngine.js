@@ -1,9 +1,10 @@
 import { selectDefaultVoiceId } from "@/domain/speech/systemVoices";
 
-import { withTimeout } from "./withTimeout";
+import { withTimeout } from "./timeouts";
 
 export const START_TIMEOUT_MS = 3000;
 const VOICE_LIST_TIMEOUT_MS = 5000;
+const VOICE_LIST_MAX_AGE_MS = 10_000;
 const STOP_TIMEOUT_MS = 500;
 const FINISH_TIMEOUT_BASE_MS = 5000;
 // A digit can expand to several words ("seven hundred and"), hence the wide margin.
@@ -16,11 +17,13 @@ const FINISH_TIMEOUT_PER_CHARACTER_MS = 600;
  */
 export function createSystemEngine({ speech, onError }) {
   let voices = [];
+  let refreshedAtMs = 0;
   let pendingStop = null;
 
   /** Reads the device's voices again and returns those that work offline. */
   async function refreshVoices() {
     voices = await withTimeout(speech.listVoices(), VOICE_LIST_TIMEOUT_MS, "speech.listVoices");
+    refreshedAtMs = Date.now();
     return voices.filter((voice) => !voice.requiresNetwork);
   }
 
@@ -29,8 +32,10 @@ export function createSystemEngine({ speech, onError }) {
   }
 
   async function resolveVoiceId(voiceId) {
-    const isKnown = voiceId ? hasVoice(voiceId) : voices.length > 0;
-    if (!isKnown) await refreshVoices();
+    const isListStale = Date.now() - refreshedAtMs > VOICE_LIST_MAX_AGE_MS;
+    if (voices.length === 0 || (voiceId && !hasVoice(voiceId) && isListStale)) {
+      await refreshVoices();
+    }
     if (voiceId) {
       if (!hasVoice(voiceId)) throw new Error(`No offline system voice has id "${voiceId}"`);
       return voiceId;
@@ -38,6 +43,12 @@ export function createSystemEngine({ speech, onError }) {
     const defaultVoiceId = selectDefaultVoiceId(voices);
     if (defaultVoiceId === null) throw new Error("Every system voice requires the network");
     return defaultVoiceId;
+  }
+
+  /** Skips a failed voice until the next refresh, so that each key does not wait for a timeout. */
+  function suspendVoice(voiceId) {
+    voices = voices.filter((voice) => voice.id !== voiceId);
+    refreshedAtMs = Date.now();
   }
 
   function stopAdapter() {
@@ -82,18 +93,22 @@ export function createSystemEngine({ speech, onError }) {
     }
   }
 
-  /**
-   * Speaks one utterance. Resolves when it ends or `signal` aborts; rejects if it cannot be spoken.
-   * @param {string} text
-   * @param {{ voiceId: string, rate: number, signal: AbortSignal }} options "" is the default voice.
-   */
-  async function speak(text, { voiceId, rate, signal }) {
+  /** @type {import("../speech.service").SpeakUtterances} `voiceId` "" is the default voice. */
+  async function speakUtterances(utterances, { voiceId, rate, signal, onUtteranceEnd }) {
     const systemVoiceId = await resolveVoiceId(voiceId);
-    // The adapter queues utterances, and a late stop would cancel this one.
+    // The adapter queues utterances, and a late stop would cancel the first of these.
     await pendingStop;
-    if (signal.aborted) return;
-    await speakWithAdapter(text, { voiceId: systemVoiceId, rate, signal });
+    for (const utterance of utterances) {
+      if (signal.aborted) return;
+      try {
+        await speakWithAdapter(utterance, { voiceId: systemVoiceId, rate, signal });
+      } catch (error) {
+        if (voiceId) suspendVoice(voiceId);
+        throw error;
+      }
+      onUtteranceEnd?.();
+    }
   }
 
-  return { refreshVoices, hasVoice, speak };
+  return { refreshVoices, speakUtterances };
 }

@@ -16,3 +16,14 @@ export function withTimeout(promise, timeoutMs, operationName) {
   });
   return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
 }
+
+/** Resolves when `promise` settles or after `durationMs`; the caller still awaits its result. */
+export function waitAtMost(promise, durationMs) {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, durationMs);
+    Promise.allSettled([promise]).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
