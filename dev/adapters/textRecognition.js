@@ -17,6 +17,33 @@ function convertLine(line) {
   };
 }
 
+const SPARSE_TEXT_MODE = "11";
+const SINGLE_BLOCK_MODE = "6";
+const MIN_WORD_CONFIDENCE = 60;
+const MIN_SPARSE_CHARACTER_COUNT = 40;
+
+async function recognizeInMode(worker, image, mode) {
+  const { data } = await worker.recognize(image, { tessedit_pageseg_mode: mode }, { blocks: true });
+  const lines = (data.blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines);
+  const characterCount = lines
+    .flatMap((line) => line.words)
+    .filter((word) => word.confidence >= MIN_WORD_CONFIDENCE)
+    .reduce((count, word) => count + word.text.length, 0);
+  return { lines, characterCount };
+}
+
+/** Sparse mode suits pages and word boards, but skips the single letters of a letter board. */
+export async function recognizeWithWorker(worker, image) {
+  let result = await recognizeInMode(worker, image, SPARSE_TEXT_MODE);
+  if (result.characterCount < MIN_SPARSE_CHARACTER_COUNT) {
+    const blockResult = await recognizeInMode(worker, image, SINGLE_BLOCK_MODE);
+    if (blockResult.characterCount > result.characterCount) result = blockResult;
+  }
+  return { lines: result.lines.map(convertLine).filter((line) => line.text) };
+}
+
 async function startWorker() {
   const { createWorker, OEM } = await import("tesseract.js");
   // A failed language download reaches only `errorHandler`, not the library's promise.
@@ -42,15 +69,7 @@ export function createTextRecognition(blobStore) {
   return {
     async recognizeText(jpegUri) {
       const [worker, image] = await Promise.all([getWorker(), blobStore.readBlob(jpegUri)]);
-      const { data } = await worker.recognize(
-        image,
-        { tessedit_pageseg_mode: "11" },
-        { blocks: true },
-      );
-      const lines = (data.blocks ?? [])
-        .flatMap((block) => block.paragraphs)
-        .flatMap((paragraph) => paragraph.lines);
-      return { lines: lines.map(convertLine).filter((line) => line.text) };
+      return recognizeWithWorker(worker, image);
     },
   };
 }
