@@ -1,3 +1,5 @@
+import { eraseRuledLines } from "./ruledLines";
+
 // The library's defaults are remote addresses; the preview server serves these copies.
 const WORKER_OPTIONS = {
   workerPath: "/ocr/worker.min.js",
@@ -69,7 +71,7 @@ export function createTextRecognition(blobStore) {
   return {
     async recognizeText(jpegUri) {
       const [worker, image] = await Promise.all([getWorker(), blobStore.readBlob(jpegUri)]);
-      return recognizeWithWorker(worker, image);
+      return recognizeWithWorker(worker, await eraseRuledLines(image));
     },
   };
 }
