@@ -1,4 +1,5 @@
 import { createFakeAudio } from "./audio";
+import { createFakeFeedClient } from "./feedClient";
 import { createFakeFiles } from "./files";
 import { createFakeDocuments, createFakePhotos } from "./pickers";
 import {
@@ -39,6 +40,7 @@ export function createFakeAdapters(overrides = {}) {
     textRecognition: createFakeTextRecognition(),
     network: createFakeEventSource(),
     keyboard: createFakeEventSource(),
+    feedClient: createFakeFeedClient(),
     WebViewHost: createFakeWebViewHost(),
     ...overrides,
   };
