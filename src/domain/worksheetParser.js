@@ -69,8 +69,8 @@ function readLines(text) {
 
 function parseTable({ leadingText, questions }) {
   // The table's first row stands in for the line that follows the title.
-  const lines = [...markLines(readLines(leadingText)), { kind: "question" }];
-  const { title, bodyLines } = extractTitle(leadingText ? lines : [], { hasMarkedQuestions: true });
+  const lines = [...markLines(readLines(leadingText)), { kind: "question", text: "" }];
+  const { title, bodyLines } = extractTitle(lines, { hasMarkedQuestions: true });
   return { title, passage: formatPassage(bodyLines.slice(0, -1)) || null, questions };
 }
 

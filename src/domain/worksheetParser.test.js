@@ -238,6 +238,7 @@ describe("tables", () => {
   test.each([
     "Question\tAnswer\nWhat follows 1, 2?\t3\nWhat is up?\t",
     "```text\nQuestion\tAnswer\nWhat follows 1, 2?\t3\nWhat is up?\n```",
+    "Question      Answer\nWhat follows 1, 2?   3\nWhat is up?",
     "1\tWhat follows 1, 2?\t3\nWhat is up?",
     'Question,Answer\n"What follows 1, 2?",3\nWhat is up?,',
     'Answer;Question\n3;"What follows\n1, 2?"\n;What is up?',
@@ -279,6 +280,10 @@ describe("title and passage", () => {
         "Directions: Read, then answer.\n\nFrogs are well-known amphibians that lay their eggs in water. Did you know that?",
       questions: [{ prompt: "Where do frogs lay eggs?", expected: null }],
     });
+  });
+
+  test("prefers a heading to the line above it", () => {
+    expect(parseLines("Room 12", "# Frogs", "1. Why?").title).toBe("Frogs");
   });
 
   test("does not take an instruction for the title", () => {

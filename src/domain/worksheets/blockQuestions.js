@@ -5,7 +5,7 @@ import {
   splitInlineAnswer,
   splitLabeledAnswer,
 } from "./inlineAnswers";
-import { asksForAnswer, isTabular } from "./phrases";
+import { asksForAnswer, isTabular, startsLowercase } from "./phrases";
 import { collapseWhitespace } from "./textLines";
 
 const MAX_REPEATED_STEM_LENGTH = 500;
@@ -17,7 +17,8 @@ function joinPromptLines(texts) {
   return nonEmptyTexts
     .map((text, index) => {
       if (index === 0) return text;
-      return (isTabular(text) || isTabular(nonEmptyTexts[index - 1]) ? "\n" : " ") + text;
+      const followsRow = isTabular(nonEmptyTexts[index - 1]) && !startsLowercase(text);
+      return (isTabular(text) || followsRow ? "\n" : " ") + text;
     })
     .join("");
 }

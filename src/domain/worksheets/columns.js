@@ -30,8 +30,8 @@ function isProse(rows) {
 
 /** Tables, number columns and answer blanks also leave gutters, but are read across. */
 function areColumns([leftRows, rightRows]) {
-  const hasQuestionsOnBothSides = countQuestions(leftRows) > 0 && countQuestions(rightRows) > 0;
-  return hasQuestionsOnBothSides || (isProse(leftRows) && isProse(rightRows));
+  if (countQuestions(rightRows) > 0) return countQuestions(leftRows) > 0 || isProse(leftRows);
+  return isProse(leftRows) && isProse(rightRows);
 }
 
 /** Returns the positions just left of where segments most often start. */

@@ -91,6 +91,10 @@ function resolveLetterA(lines) {
  * @returns {(import("./textLines").Line & import("./lineMarkers").Marker)[]}
  */
 export function markLines(lines) {
-  const markedLines = lines.map((line) => ({ ...line, ...classifyLine(line.text) }));
+  const markedLines = lines.map(({ text: rawText, followsEmptyLine }) => {
+    // The capital and the small letter C differ only in size, so recognition may return both.
+    const text = rawText.replace(/^Cc(?=[.)] )/, "c");
+    return { text, followsEmptyLine, ...classifyLine(text) };
+  });
   return resolveLetterA(rejectInitials(rejectFalseNumbers(repairMisreadNumbers(markedLines))));
 }

@@ -93,5 +93,6 @@ export function readQuestionTable(text) {
     const table = readTableWithHeader(rows) ?? readTableWithoutHeader(rows, delimiter);
     if (table) return table;
   }
-  return null;
+  // A table in a PDF has gaps between its columns. So do other lines, so it needs its header.
+  return readTableWithHeader(readRows(text.replace(/ {3,}/g, "\t"), "\t"));
 }

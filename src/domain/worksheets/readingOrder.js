@@ -1,4 +1,6 @@
 import { splitColumns } from "./columns";
+import { classifyLine } from "./lineMarkers";
+import { asksForAnswer } from "./phrases";
 import { BLANK, WIDE_GAP } from "./textLines";
 
 /**
@@ -17,6 +19,8 @@ const WIDE_GAP_RATIO = 1.5;
 const MIN_BLANK_WIDTH = 1.5;
 const ROW_TOLERANCE = 0.5;
 const PARAGRAPH_PITCH = 1.9;
+const MIN_TITLE_HEIGHT_RATIO = 1.25;
+const MAX_TITLE_ROW_INDEX = 3;
 
 function groupRows(fragments) {
   const rows = [];
@@ -87,40 +91,32 @@ function findDrawnBlanks(fragments, rules) {
   });
 }
 
+/** Writes the largest line above the questions as a Markdown heading, which becomes the title. */
+function markTitle(rows) {
+  const heights = rows.map(([segment]) => segment.height).sort((a, b) => a - b);
+  const bodyHeight = heights[Math.floor((heights.length - 1) / 2)];
+  const topSegments = rows.slice(0, MAX_TITLE_ROW_INDEX + 1).map(([segment]) => segment);
+  const markerIndex = topSegments.findIndex(({ text }) => classifyLine(text).kind === "question");
+  const [largest] = topSegments
+    .slice(0, markerIndex === -1 ? undefined : markerIndex)
+    .filter(({ text }) => /\p{L}{2}/u.test(text) && !asksForAnswer(text))
+    .sort((a, b) => b.height - a.height);
+  if (largest?.height >= MIN_TITLE_HEIGHT_RATIO * bodyHeight) largest.text = `# ${largest.text}`;
+}
+
 /**
  * Returns a page's text in reading order: top to bottom, and column by column where it has columns.
  * @param {Fragment[]} fragments In any order.
- * @param {{ left: number, right: number, y: number }[]} [rules] Horizontal lines on the page.
+ * @param {object} [options]
+ * @param {{ left: number, right: number, y: number }[]} [options.rules] The horizontal lines.
+ * @param {boolean} [options.isFirstPage]
  */
-export function arrangeFragments(fragments, rules = []) {
+export function arrangeFragments(fragments, { rules = [], isFirstPage = false } = {}) {
   const visibleFragments = fragments.filter(({ text, height }) => text.trim() !== "" && height > 0);
   const blanks = findDrawnBlanks(visibleFragments, rules);
   const rows = groupRows([...visibleFragments, ...blanks]).map(mergeSegments);
+  if (isFirstPage) markTitle(rows);
   return splitColumns(rows)
     .map((blockRows) => formatBlock(blockRows.flat()))
     .join("\n");
-}
-
-/** A line of a photo may slope, so all its words take the vertical center of the first. */
-function toFragments(line) {
-  const hasWordFrames = line.words.length > 0 && line.words.every((word) => word.frame);
-  const words = hasWordFrames ? line.words : [line];
-  const height = Math.max(...words.map(({ frame }) => frame.height));
-  const middle = words[0].frame.top + words[0].frame.height / 2;
-  return words.map(({ text, frame }) => ({
-    text: `${text} `,
-    left: frame.left,
-    right: frame.left + frame.width,
-    middle,
-    height,
-  }));
-}
-
-/**
- * Returns the text of a recognition result in reading order.
- * @param {{ text: string, frame: object | null, words: object[] }[]} lines
- */
-export function arrangeRecognizedLines(lines) {
-  if (!lines.every((line) => line.frame)) return lines.map((line) => line.text).join("\n");
-  return arrangeFragments(lines.flatMap(toFragments));
 }

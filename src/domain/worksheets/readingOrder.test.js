@@ -1,4 +1,4 @@
-import { arrangeFragments, arrangeRecognizedLines } from "./readingOrder";
+import { arrangeFragments } from "./readingOrder";
 
 const CHARACTER_WIDTH = 5;
 
@@ -57,19 +57,18 @@ test("reads a rule between words as a blank, and ignores an underline", () => {
     { left: 18, right: 57, y: 104 },
     { left: 60, right: 95, y: 104 },
   ];
-  expect(arrangeFragments(fragments, rules)).toBe("The ____ shines.");
+  expect(arrangeFragments(fragments, { rules })).toBe("The ____ shines.");
 });
 
-test("keeps the words of a sloping recognized line together", () => {
-  const words = ["Name", "a", "fruit."].map((text, index) => ({
-    text,
-    frame: { left: index * 50, top: index * 12, width: 45, height: 20 },
-  }));
-  const frame = { left: 0, top: 0, width: 145, height: 44 };
-  expect(arrangeRecognizedLines([{ text: "Name a fruit.", frame, words }])).toBe("Name a fruit.");
+test("reads a passage before the questions beside it", () => {
+  const passage = [1, 2, 3, 4].map((number) => `passage line number ${number}`);
+  const questions = ["1. Who?", "2. Why?"];
+  const fragments = [...buildColumn(0, passage), ...buildColumn(200, questions)];
+  expect(arrangeFragments(fragments).split("\n")).toEqual([...passage, ...questions]);
 });
 
-test("keeps the recognizer's order when it gives no frames", () => {
-  const lines = ["first", "second"].map((text) => ({ text, frame: null, words: [] }));
-  expect(arrangeRecognizedLines(lines)).toBe("first\nsecond");
+test("marks the largest line of the first page as its title", () => {
+  const fragments = buildColumn(0, ["Room 12", "Frogs", "1. Why?"]);
+  fragments[1].height = 16;
+  expect(arrangeFragments(fragments, { isFirstPage: true })).toBe("Room 12\n# Frogs\n1. Why?");
 });

@@ -4,8 +4,9 @@ import { asksForAnswer, countWords, startsLowercase, startsWithInstruction } fro
 import { collapseWhitespace } from "./textLines";
 
 const MAX_TITLE_LENGTH = 100;
+const MAX_TITLE_INDEX = 5;
 const MAX_SHORT_TITLE_WORD_COUNT = 6;
-const TITLE_LABEL = /^(?:(?:title|worksheet|topic) ?:|#{1,6})\s{1,3}(?=\S)/i;
+const TITLE_LABEL = /^(?:(?:title|worksheet|topic) ?:|#)\s{1,3}(?=\S)/i;
 
 function isTitleCase(text) {
   const longWords = text.split(/\s+/).filter((word) => word.length > 3);
@@ -15,7 +16,7 @@ function isTitleCase(text) {
 function isTitle([line, nextLine], hasMarkedQuestions) {
   const { kind, text } = line;
   if (text.length > MAX_TITLE_LENGTH || kind === "question") return false;
-  if (TITLE_LABEL.test(text)) return true;
+  if (TITLE_LABEL.test(text) || text.startsWith("##")) return true;
   if (kind !== "text" || !nextLine || !/\p{L}{2}/u.test(text)) return false;
   if (["answer", "blank"].includes(nextLine.kind)) return false;
   if (asksForAnswer(splitInlineAnswer(text).prompt)) return hasMarkedQuestions && isTitleCase(text);
@@ -29,20 +30,28 @@ function isTitle([line, nextLine], hasMarkedQuestions) {
   return standsAlone || countWords(text) <= MAX_SHORT_TITLE_WORD_COUNT;
 }
 
+function findTitleIndex(lines, hasMarkedQuestions) {
+  const topLines = lines.slice(0, MAX_TITLE_INDEX + 1);
+  const index = topLines.findIndex(
+    ({ kind, text }) => kind === "question" || TITLE_LABEL.test(text),
+  );
+  if (index !== -1 && isTitle(lines.slice(index, index + 2), hasMarkedQuestions)) return index;
+  return lines.length > 0 && isTitle(lines, hasMarkedQuestions) ? 0 : -1;
+}
+
 /**
- * Takes the title from the first marked line, and drops the lines that repeat it.
+ * Takes the title from a labeled line near the top or from the first, and drops its repeats.
  * @param {object[]} lines
  * @param {{ hasMarkedQuestions: boolean }} options If false, the first line may be a question.
  * @returns {{ title: string | null, bodyLines: object[] }}
  */
 export function extractTitle(lines, { hasMarkedQuestions }) {
-  if (lines.length === 0 || !isTitle(lines, hasMarkedQuestions)) {
-    return { title: null, bodyLines: lines };
-  }
-  const title = collapseWhitespace(lines[0].text.replace(TITLE_LABEL, "").replace(/:$/, ""));
+  const titleLine = lines[findTitleIndex(lines, hasMarkedQuestions)];
+  if (!titleLine) return { title: null, bodyLines: lines };
+  const title = collapseWhitespace(titleLine.body.replace(TITLE_LABEL, "").replace(/:$/, ""));
   const titleKey = getHeaderKey(title);
   // A one-word title can also be the answer on a line of its own.
   const isRepeat = (line) =>
     line.kind === "text" && line.text.includes(" ") && getHeaderKey(line.text) === titleKey;
-  return { title, bodyLines: lines.slice(1).filter((line) => !isRepeat(line)) };
+  return { title, bodyLines: lines.filter((line) => line !== titleLine && !isRepeat(line)) };
 }

@@ -24,7 +24,8 @@ function findQuestionListKind(lines) {
   return LIST_KINDS.find((kind) => {
     const items = lines.filter((line) => line.kind === kind);
     const promptCount = items.filter((item) => isPrompt(item.body)).length;
-    return items.length > 1 && (promptCount > items.length / 2 || !hasPlainQuestion);
+    const isWholeSheet = !hasPlainQuestion && items.length >= lines.length / 2;
+    return items.length > 1 && (promptCount > items.length / 2 || isWholeSheet);
   });
 }
 
