@@ -2,7 +2,12 @@ package httpserver
 
 import (
 	"context"
+	"fmt"
+	"net/http"
+	"net/url"
+	"slices"
 	"sort"
+	"strings"
 	"sync"
 	"time"
 
@@ -38,6 +43,10 @@ func (h *handlers) loadLessonFeed(ctx context.Context) (*lessonFeed, error) {
 }
 
 func (h *handlers) ListLessons(c *gin.Context, params api.ListLessonsParams) {
+	if hasMalformedSince(c.Request.URL.RawQuery) {
+		writeInvalidSince(c)
+		return
+	}
 	feed, loadError := h.lessonCache.Get()
 	if feed == nil {
 		writeDatabaseUnavailable(c)
@@ -69,4 +78,21 @@ func resolveSince(params api.ListLessonsParams, currentDate time.Time) time.Time
 		return firstServedDate
 	}
 	return params.Since.Time
+}
+
+// hasMalformedSince detects the values that the generated wrapper lets through: empty, repeated, or
+// in a query that cannot be decoded.
+func hasMalformedSince(rawQuery string) bool {
+	if !strings.Contains(rawQuery, "since") {
+		return false
+	}
+	query, err := url.ParseQuery(rawQuery)
+	return err != nil || len(query["since"]) > 1 || slices.Contains(query["since"], "")
+}
+
+func writeInvalidSince(c *gin.Context) {
+	writeError(c, http.StatusBadRequest, api.Error{
+		Message:   fmt.Sprintf("since must be one date in the form YYYY-MM-DD, received %.40q", c.Query("since")),
+		Parameter: new("since"),
+	})
 }

@@ -107,15 +107,12 @@ func (h *handlers) writeInternalError(c *gin.Context, err error) {
 }
 
 // handleBindingError replaces the generated wrapper's errors, which have no parameter field.
-func handleBindingError(c *gin.Context, _ error, statusCode int) {
-	if c.FullPath() != "/lessons" {
+func handleBindingError(c *gin.Context, _ error, _ int) {
+	if c.FullPath() == "/lessons" {
+		writeInvalidSince(c)
+	} else {
 		writeUnknownVoice(c)
-		return
 	}
-	writeError(c, statusCode, api.Error{
-		Message:   fmt.Sprintf("since must be one date in the form YYYY-MM-DD, received %.40q", c.Query("since")),
-		Parameter: new("since"),
-	})
 }
 
 func writeHealthy(c *gin.Context) {
