@@ -7,6 +7,7 @@ export function createSystem(inspector) {
     appVersion: packageJson.version,
     createId: () => crypto.randomUUID(),
     excludeDataFromBackup: async () => {},
+    blockBackButton: () => () => {},
     async openSettings() {
       inspector.openSettingsCount += 1;
     },

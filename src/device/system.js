@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
-import { Linking, Platform } from "react-native";
+import { BackHandler, Linking, Platform } from "react-native";
 
 import { letterlarkDevice } from "../../modules/letterlark-device";
 
@@ -13,6 +13,12 @@ export const system = {
   openSettings: () => Linking.openSettings(),
   keepScreenAwake: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),
   allowScreenSleep: () => deactivateKeepAwake(KEEP_AWAKE_TAG),
+
+  /** Makes Android's back button and gesture do nothing, until the returned function is called. */
+  blockBackButton() {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => true);
+    return () => subscription.remove();
+  },
 
   /** On Android the manifest excludes the data. */
   async excludeDataFromBackup() {

@@ -20,6 +20,7 @@ export function createFakeSystem() {
     openSettingsCount: 0,
     isDataExcludedFromBackup: false,
     isScreenKeptAwake: false,
+    isBackButtonBlocked: false,
 
     createId: () => randomUUID(),
     async openSettings() {
@@ -30,6 +31,12 @@ export function createFakeSystem() {
     },
     async keepScreenAwake() {
       system.isScreenKeptAwake = true;
+    },
+    blockBackButton() {
+      system.isBackButtonBlocked = true;
+      return () => {
+        system.isBackButtonBlocked = false;
+      };
     },
     async allowScreenSleep() {
       system.isScreenKeptAwake = false;
