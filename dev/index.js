@@ -2,7 +2,7 @@ import { registerApp } from "@/registerApp";
 
 import { createPreviewAdapters } from "./adapters";
 import { createInspector } from "./adapters/inspector";
-import { disableBrowserGestures } from "./adapters/page";
+import { disableBrowserGestures, setTabIcon } from "./adapters/page";
 import { seedDatabase } from "./seed";
 
 /** Loads the sample data named by `?seed=`, and drops the parameter so that a reload keeps edits. */
@@ -21,6 +21,7 @@ async function startPreview() {
   window.preview = Object.assign(inspector, { adapters, files: adapters.files });
 
   disableBrowserGestures();
+  setTabIcon();
   await applySeedParameter(adapters);
   // In a browser, registering the root component also renders it, so this may follow an await.
   registerApp(adapters);

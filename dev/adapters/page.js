@@ -1,3 +1,5 @@
+import { getAssetUrl } from "./files";
+
 const TEXT_INPUT_SELECTOR = "input, textarea, [contenteditable]";
 
 const PAGE_STYLES = `
@@ -17,6 +19,11 @@ export function disableBrowserGestures() {
   window.addEventListener("contextmenu", (event) => {
     if (event.pointerType !== "mouse" && !isTextInput(event.target)) event.preventDefault();
   });
+}
+
+export function setTabIcon() {
+  const href = getAssetUrl(require("../../assets/images/icon.png"));
+  document.head.append(Object.assign(document.createElement("link"), { rel: "icon", href }));
 }
 
 /** Creates an invisible iframe. It is laid out, because `display: none` can stop its rendering. */
