@@ -159,8 +159,9 @@ export function createSpeechService({ adapters, webViews }) {
       return wasSpoken;
     },
 
-    /** Reads the selected voice's files again, after a voice is installed or removed. */
-    async reloadVoice() {
+    /** Call it after a premium voice is installed or removed. */
+    async reloadVoice(premiumId) {
+      if (premiumId !== parsePremiumVoiceId(voice.voiceId)) return;
       await premiumEngine.unloadVoice();
       updateStatus({ isUsingFallback: false });
       await loadSelectedVoice();

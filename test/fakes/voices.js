@@ -63,3 +63,13 @@ export function createFakeSpeechPage() {
   };
   return speechPage;
 }
+
+/** Makes the fake feed list and serve a voice file, and returns its feed entry. */
+export async function publishFakeVoice({ files, feedClient }, manifestFields = {}, fileBytes) {
+  const { id, name, locale, description } = { ...manifestV1, ...manifestFields };
+  const bytes = fileBytes ?? (await buildVoiceFile(buildVoiceEntries(manifestFields)));
+  const feedVoice = { id, name, locale, description, sizeBytes: bytes.length };
+  feedClient.voices = [...feedClient.voices.filter((voice) => voice.id !== id), feedVoice];
+  files.remoteBytesByUrl.set(feedClient.getVoiceFileUrl(id), bytes);
+  return feedVoice;
+}

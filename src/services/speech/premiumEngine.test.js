@@ -239,7 +239,7 @@ describe("fallback to the system voice", () => {
   it("speaks after the voice is removed, and says so in the status", async () => {
     const { service, files, listSystemTexts } = await startPremiumSpeech();
     await files.remove(VOICE_DIRECTORY_URI);
-    await service.reloadVoice();
+    await service.reloadVoice("clara");
 
     await service.speakMessage("HELLO");
 

@@ -1,10 +1,14 @@
 import { utf8toString } from "@exodus/bytes/utf8.js";
+import { z } from "zod";
 
 import { CLIP_DIRECTORY, FLITE_FILE_NAME, MANIFEST_PATH } from "@/domain/speech/voiceFileLayout";
 import { voiceIdSchema, voiceManifestSchema } from "@/domain/speech/voiceManifest";
 
 const VOICES_DIRECTORY = "voices";
 const PAGE_FILE_NAME = "speech-page.html";
+
+// The installed copy also records the size of the voice file, for display while offline.
+const installedManifestSchema = voiceManifestSchema.extend({ sizeBytes: z.number().default(0) });
 
 /** @param {Uint8Array} manifestBytes */
 export const parseManifestJson = (manifestBytes) => JSON.parse(utf8toString(manifestBytes));
@@ -24,9 +28,15 @@ export function createVoiceStorage(files) {
     getClipUri: (premiumId, fileName) => getVoiceUri(premiumId, CLIP_DIRECTORY, fileName),
     listClipFileNames: (premiumId) => files.listNames(getVoiceUri(premiumId, CLIP_DIRECTORY)),
 
+    /** Lists the voice directories, including any whose installation did not finish. */
+    async listPremiumIds() {
+      const names = await files.listNames(getUri());
+      return names.filter((name) => voiceIdSchema.safeParse(name).success);
+    },
+
     async readManifest(premiumId) {
       const manifestBytes = await files.readBytes(getVoiceUri(premiumId, MANIFEST_PATH));
-      return voiceManifestSchema.parse(parseManifestJson(manifestBytes));
+      return installedManifestSchema.parse(parseManifestJson(manifestBytes));
     },
 
     /**
@@ -53,6 +63,6 @@ export function createVoiceStorage(files) {
       return { pageUri, readAccessUri: getUri() };
     },
 
-    removeEngine: () => files.remove(getUri()),
+    removeEngineAndVoices: () => files.remove(getUri()),
   };
 }
