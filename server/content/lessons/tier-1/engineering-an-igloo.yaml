@@ -11,7 +11,7 @@ steps:
   - spell: Spell "shelf".
     answer: shelf
   - read: Body heat and a small lamp can make it forty degrees warmer inside than out. Inuit live in modern houses today, but elders still teach the skill.
-  - spell: It is 5 degrees outside and 40 warmer inside. How many degrees is that?
+  - spell: It is 5 degrees outside and 40 warmer inside. How many degrees is it inside?
     answer: 45
     acceptedAnswers: [forty-five]
   - spell: What knowledge would you want to pass on?

@@ -8,6 +8,7 @@ steps:
   - read: The Jordan River flows in, but no river flows out. Water escapes into the hot air and leaves its salt behind.
   - spell: What does the water leave behind?
     answer: salt
+    acceptedAnswers: [its salt]
   - read: That makes the water so dense that people float with no effort. Fish cannot live in it. The lake is shrinking, because farms and cities use most of the river.
   - spell: Spell "float".
     answer: float

@@ -8,9 +8,9 @@ steps:
   - spell: Spell "dust".
     answer: dust
   - read: The prints are still there. The Moon has almost no air, so there is no wind to blow them away. Tiny space rocks will need a very long time to erase them.
-  - spell: With no air, what is missing that could blow the prints away?
+  - spell: The prints do not blow away because the Moon has no what?
     answer: wind
-    acceptedAnswers: [the wind]
+    acceptedAnswers: [the wind, air]
   - read: The crews left other things too. Alan Shepard hit two golf balls, and Charlie Duke set down a photo of his family.
   - spell: Which sport did Shepard try on the Moon?
     answer: golf

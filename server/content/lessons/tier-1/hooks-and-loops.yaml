@@ -4,7 +4,7 @@ steps:
   - read: In the 1940s, the Swiss engineer George de Mestral came back from the woods with burrs stuck all over his dog. He wondered why they held on so well.
   - spell: Which animal were the burrs stuck to?
     answer: dog
-    acceptedAnswers: [his dog, a dog]
+    acceptedAnswers: [his dog, a dog, the dog]
   - read: Under a microscope he saw hundreds of tiny hooks. They caught on any loop of fur or thread.
   - spell: What did he see on the burrs?
     answer: hooks

@@ -13,6 +13,7 @@ steps:
     answer: 3
     acceptedAnswers: [three]
   - read: Most of its nerve cells are in its arms, and its suckers can taste whatever they touch.
-  - spell: What color is octopus blood?
-    answer: blue
+  - spell: Which body parts hold most of its nerve cells?
+    answer: arms
+    acceptedAnswers: [its arms, the arms, tentacles]
   - spell: How would you test the intelligence of an animal so unlike us?

@@ -4,7 +4,7 @@ steps:
   - read: Silk begins with a caterpillar that eats mulberry leaves. Left to grow up, it would become a pale moth.
   - spell: What does the caterpillar grow into?
     answer: moth
-    acceptedAnswers: [a moth]
+    acceptedAnswers: [a moth, pale moth, a pale moth]
   - read: For about three days it spins a cocoon from a single thread, which can be half a mile long. Workers unwind several threads at once and twist them together.
   - spell: About how many days does the spinning take?
     answer: 3

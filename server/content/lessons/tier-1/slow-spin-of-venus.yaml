@@ -6,6 +6,7 @@ steps:
     answer: orbit
   - spell: How many Earth days does Venus take to go around the Sun?
     answer: 225
+    acceptedAnswers: [two hundred twenty-five, two hundred and twenty-five]
   - read: It also spins backward compared with most planets. If you could see through the clouds, the Sun would rise in the west.
   - spell: In which direction does the Sun rise on Venus?
     answer: west

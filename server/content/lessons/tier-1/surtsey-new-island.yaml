@@ -12,5 +12,5 @@ steps:
   - read: Only researchers may land, so they can watch life arrive by itself. Seeds floated in or came with birds. When gulls began nesting, their droppings fed the soil and meadows grew.
   - spell: Which nesting birds helped meadows grow?
     answer: gulls
-    acceptedAnswers: [gull, seagulls]
+    acceptedAnswers: [gull, seagulls, seagull]
   - spell: What would you name a new island, and why?

@@ -7,7 +7,7 @@ steps:
   - read: When their gliders disappointed them, they built a small wind tunnel and tested about 200 wing shapes.
   - spell: Spell "wing".
     answer: wing
-  - read: On December 17, 1903, Orville lay on the lower wing, rose from the sand near Kitty Hawk and flew for twelve seconds. The whole flight was shorter than a jumbo jet.
+  - read: On December 17, 1903, Orville lay on the lower wing, rose from the sand near Kitty Hawk and flew for twelve seconds. He covered 120 feet, less than the length of a jumbo jet.
   - spell: How many seconds did that flight last?
     answer: 12
     acceptedAnswers: [twelve]

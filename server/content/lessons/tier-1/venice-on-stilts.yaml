@@ -4,7 +4,7 @@ steps:
   - read: Venice is built on more than 100 small islands in an Italian lagoon. Its main streets are water, so even the ambulance is a boat.
   - spell: Venice stands on more than how many islands?
     answer: 100
-    acceptedAnswers: [one hundred]
+    acceptedAnswers: [one hundred, a hundred, hundred]
   - spell: What kind of vehicle is an ambulance there?
     answer: boat
     acceptedAnswers: [a boat]

@@ -10,7 +10,7 @@ steps:
   - read: The Maya ground the beans into a bitter, foamy drink, sometimes spiced with chili.
   - spell: What did the Maya use to spice the drink?
     answer: chili
-    acceptedAnswers: [chilli, chile]
+    acceptedAnswers: [chilli, chile, pepper]
   - read: In Aztec markets the beans were money. Cheats even made fakes by filling empty bean skins with mud. Solid chocolate bars did not appear until the 1800s.
   - spell: What was inside a fake bean?
     answer: mud

@@ -14,5 +14,5 @@ steps:
   - read: Engineers found the cause. The gut has stiff parts and stretchy parts, and their uneven squeezing forms the corners. Factories might one day borrow the trick.
   - spell: Which body part forms the corners?
     answer: gut
-    acceptedAnswers: [the gut, intestine]
+    acceptedAnswers: [the gut, intestine, intestines]
   - spell: What odd question do you think deserves serious study?

@@ -13,5 +13,5 @@ steps:
   - read: Farther inland, the dry air is so clear that astronomers have built some of the world's greatest telescopes. The soil is used to test rovers meant for Mars.
   - spell: What machines are tested on the soil?
     answer: rovers
-    acceptedAnswers: [rover]
+    acceptedAnswers: [rover, Mars rovers]
   - spell: What useful thing around you goes to waste?

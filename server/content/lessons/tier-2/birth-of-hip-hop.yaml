@@ -6,7 +6,7 @@ steps:
     answer: Bronx
     acceptedAnswers: [the Bronx]
   - read: Herc was born in Jamaica and loved its huge sound systems. He noticed that dancers waited for the break, when the singing stopped and the drums took over.
-  - spell: Where was Herc born?
+  - spell: In which country was Herc born?
     answer: Jamaica
   - read: With two copies of one record, he could switch back and forth and stretch the break for minutes. Friends rhymed over the rhythm, and a worldwide culture grew.
   - spell: How many copies of the record did he use?

@@ -8,6 +8,7 @@ steps:
   - read: Inside them live algae, which make food from sunlight and share it. If the sea gets too warm, the partnership breaks down and the coral turns white.
   - spell: What lives inside coral and makes food?
     answer: algae
+    acceptedAnswers: [the algae]
   - read: Reefs cover less than one percent of the seafloor but shelter about 25 percent of ocean species. Divers now grow coral in nurseries to help repair them.
   - spell: About what percent of ocean species do reefs shelter?
     answer: 25

@@ -2,7 +2,7 @@ title: The Ramp at the Corner
 tier: 2
 steps:
   - read: A curb six inches high can stop a wheelchair like a wall. For much of the last century, nearly every street corner had one.
-  - spell: How many inches of curb can be enough to block the way?
+  - spell: How many inches high is that curb?
     answer: 6
     acceptedAnswers: [six]
   - read: Disabled activists demanded equal access. In Berkeley, California, they won a connected route in the 1970s. In Denver, protesters took sledgehammers to a curb.

@@ -4,7 +4,7 @@ steps:
   - read: Emperor penguins breed in the Antarctic winter. The mother lays one egg, passes it to the father and walks off to feed at sea.
   - spell: Which parent keeps the egg?
     answer: father
-    acceptedAnswers: [the father, dad, male]
+    acceptedAnswers: [the father, dad, male, the dad, the male]
   - read: He balances it on his feet under a flap of warm skin for about two months. From his arrival to her return, he may go four months without food.
   - spell: For about how many months does he hold the egg?
     answer: 2

@@ -14,5 +14,5 @@ steps:
   - read: In 1970, an album of whale song became a surprise hit. It helped turn people against whaling, and many humpback populations have since recovered.
   - spell: What did the album help turn people against?
     answer: whaling
-    acceptedAnswers: [hunting]
+    acceptedAnswers: [hunting, whale hunting, hunting whales]
   - spell: What do you think the whales might be expressing?

@@ -4,7 +4,7 @@ steps:
   - read: Kente is a brilliant cloth woven by the Asante and Ewe peoples of Ghana. A legend says that the first weavers learned by watching a spider.
   - spell: In the legend, which creature taught the weavers?
     answer: spider
-    acceptedAnswers: [a spider]
+    acceptedAnswers: [a spider, the spider]
   - spell: Which country is kente from?
     answer: Ghana
   - read: It is woven in strips about four inches wide, which are then sewn edge to edge.

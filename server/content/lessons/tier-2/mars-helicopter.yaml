@@ -7,7 +7,7 @@ steps:
   - read: Radio signals take minutes to reach Mars, so no pilot could steer it. In April 2021 it rose by itself. It carried a scrap of fabric from the Wright brothers' first airplane.
   - spell: It carried a scrap of what from the first airplane?
     answer: fabric
-    acceptedAnswers: [cloth]
+    acceptedAnswers: [cloth, material]
   - read: The plan called for up to five flights. It made 72, scouting the way for a rover, before a blade broke in 2024.
   - spell: How many flights did it make?
     answer: 72

@@ -8,7 +8,7 @@ steps:
   - spell: In what year was Jikji printed?
     answer: 1377
   - read: Around 1450, Johannes Gutenberg combined metal letters, oily ink and a screw press in Germany. Within fifty years, Europe had millions of books.
-  - spell: Where did Gutenberg build his press?
+  - spell: In which country did Gutenberg build his press?
     answer: Germany
   - spell: Spell "letters".
     answer: letters

@@ -6,7 +6,7 @@ steps:
     answer: bacteria
     acceptedAnswers: [germs, the bacteria]
   - read: He named the mold's chemical penicillin but could not make much. In 1940, a team at Oxford tested it on eight infected mice. Only the four that were treated lived.
-  - spell: Where did that team work?
+  - spell: In which city did that team work?
     answer: Oxford
   - spell: How many of the eight mice lived?
     answer: 4

@@ -10,7 +10,7 @@ steps:
   - read: The ash preserved everyday life. Diggers have found snack bars, a floor picture warning of a dog, and an oven still holding loaves of bread.
   - spell: What food was still in the oven?
     answer: bread
-    acceptedAnswers: [loaves]
+    acceptedAnswers: [loaves, loaves of bread]
   - read: The walls carry thousands of scribbled messages, called graffiti. People wrote election slogans, jokes, insults and love notes, much as they do online today.
   - spell: What are the scribbled wall messages called?
     answer: graffiti

@@ -4,10 +4,10 @@ steps:
   - read: When Mumtaz Mahal died in 1631, her husband, the emperor Shah Jahan, ordered a tomb for her beside a river in Agra, India.
   - spell: Spell "emperor".
     answer: emperor
-  - read: Some 20,000 workers built the Taj Mahal. Its white marble looks pink at dawn and golden by moonlight. The flowers on its walls are made of inlaid colored stone.
+  - read: Thousands of workers built the Taj Mahal. Its white marble looks pink at dawn and golden at sunset. The flowers on its walls are made of inlaid colored stone.
   - spell: Which white stone covers the building?
     answer: marble
-  - read: Four slim towers stand at the corners. The writing around the great arches is said to grow larger toward the top, so that it looks even from the ground.
+  - read: Four slim towers stand at the corners. Verses from the Quran frame the great arches, each letter cut from black stone and set into the wall.
   - spell: How many towers stand at the corners?
     answer: 4
     acceptedAnswers: [four]

@@ -13,5 +13,5 @@ steps:
   - read: So riders shelter in a pack called the peloton. Helpers take the wind and fetch water to save their leader's strength. One person wins, but never alone.
   - spell: What is the pack of riders called?
     answer: peloton
-    acceptedAnswers: [the peloton]
+    acceptedAnswers: [the peloton, a peloton]
   - spell: Who deserves a share of the credit for something you achieved?

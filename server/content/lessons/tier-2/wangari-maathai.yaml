@@ -10,7 +10,7 @@ steps:
     acceptedAnswers: [seven]
   - spell: Spell "seedling".
     answer: seedling
-  - read: She was beaten and jailed for defending public land, and she carried on. The movement has planted over fifty million trees. In 2004 she won the Nobel Prize for peace.
+  - read: She was threatened and jailed for speaking out, and she carried on. The movement has planted over fifty million trees. In 2004 she won the Nobel Prize for peace.
   - spell: Her Nobel Prize was awarded for what?
     answer: peace
   - spell: What small action could grow into something large?

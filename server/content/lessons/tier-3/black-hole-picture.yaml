@@ -14,5 +14,5 @@ steps:
   - read: "There was too much data for the internet, so hard drives traveled by airplane. In 2019 the team revealed the image: a ring of glowing gas around a dark center."
   - spell: How did the hard drives travel?
     answer: airplane
-    acceptedAnswers: [by airplane, plane, by plane, aeroplane]
+    acceptedAnswers: [by airplane, plane, by plane, aeroplane, by air]
   - spell: What do you know is real even though you cannot see it?

@@ -1,4 +1,4 @@
-title: Building a Bridge From a Window
+title: Building a Bridge From Home
 tier: 3
 steps:
   - read: When it opened in 1883, the Brooklyn Bridge was the longest suspension bridge in the world. Its deck hangs from four great cables of steel wire.
@@ -8,10 +8,10 @@ steps:
   - spell: How many main cables hold it up?
     answer: 4
     acceptedAnswers: [four]
-  - read: The chief engineer, Washington Roebling, was disabled by working in pressurized chambers under the river. For over a decade he followed the work from his window through a telescope.
-  - spell: What did he use to watch the work?
-    answer: telescope
-    acceptedAnswers: [a telescope]
+  - read: The chief engineer, Washington Roebling, was disabled by working in pressurized chambers under the river. For over a decade he directed the work from home, sending detailed instructions in letters.
+  - spell: What did he send in his letters?
+    answer: instructions
+    acceptedAnswers: [detailed instructions, directions]
   - read: His wife, Emily, mastered the engineering, dealt with officials and managed the project day to day. When it was finished, she was the first to ride across.
   - spell: Spell "engineering".
     answer: engineering

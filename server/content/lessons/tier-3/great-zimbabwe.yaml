@@ -8,7 +8,7 @@ steps:
   - read: The city traded gold and ivory through ports on the Indian Ocean. Diggers have found porcelain from China in its ruins.
   - spell: What has been found there from China?
     answer: porcelain
-    acceptedAnswers: [pottery]
+    acceptedAnswers: [pottery, ceramics]
   - read: "Colonial rulers insisted that outsiders must have built it, even after archaeologists proved otherwise. At independence in 1980, the nation took the city's name: Zimbabwe."
   - spell: Spell "independence".
     answer: independence

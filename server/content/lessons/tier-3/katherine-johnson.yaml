@@ -8,7 +8,7 @@ steps:
   - read: She asked questions and insisted on attending meetings. Her specialty became the trajectory, the curved path that a spacecraft follows.
   - spell: What is a spacecraft's path called?
     answer: trajectory
-    acceptedAnswers: [a trajectory]
+    acceptedAnswers: [a trajectory, the trajectory]
   - read: In 1962, before he orbited Earth, John Glenn asked for her to check the electronic computer's results. Her figures agreed, and he flew. She later worked on the Moon landing.
   - spell: Which astronaut asked for her check?
     answer: John Glenn

@@ -1,7 +1,7 @@
 title: Sixteen Sunrises a Day
 tier: 3
 steps:
-  - read: The International Space Station circles Earth about every ninety minutes. Crews from many countries have lived aboard since the year 2000.
+  - read: The International Space Station was built by many countries to circle Earth about every ninety minutes. Its first crew moved aboard in the year 2000.
   - spell: Spell "International".
     answer: International
   - spell: At 90 minutes each, how many orbits fit in three hours?

@@ -11,7 +11,7 @@ steps:
   - spell: Who pinned the shapes to the wall?
     answer: assistants
     acceptedAnswers: [his assistants, assistant]
-  - read: Unable to visit a favorite pool, he made a swimming pool of blue paper around his dining room. He called these years a second life, and the cutouts are among his most loved works.
+  - read: After a trip to watch divers proved too hot, he made a swimming pool of blue paper around his dining room. He called these years a second life, and the cutouts are among his most loved works.
   - spell: What did he create around his dining room?
     answer: swimming pool
     acceptedAnswers: [a swimming pool, pool, a pool]

@@ -14,5 +14,5 @@ steps:
   - read: The code talkers passed messages far faster than machines could, and the enemy never broke the code. Their work stayed secret until 1968.
   - spell: What were these men called?
     answer: code talkers
-    acceptedAnswers: [Navajo code talkers]
+    acceptedAnswers: [Navajo code talkers, the code talkers]
   - spell: What is lost when a language is silenced?

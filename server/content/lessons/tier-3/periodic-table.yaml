@@ -10,8 +10,8 @@ steps:
     answer: prediction
   - spell: Which metal filled one of the gaps?
     answer: gallium
-  - read: Today the table holds 118 elements. Number 101 is named mendelevium in his honor.
-  - spell: "From 63 to 118: how many elements have been added?"
+  - read: By 2016 the table held 118 elements. Number 101 is named mendelevium in his honor.
+  - spell: "From 63 to 118: how many elements were added?"
     answer: 55
     acceptedAnswers: [fifty-five]
   - spell: Why can it be useful to admit what you do not know?

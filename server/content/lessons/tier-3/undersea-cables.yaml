@@ -14,5 +14,5 @@ steps:
   - read: Modern cables send pulses of light through glass threads called optical fibers. When an anchor breaks one, a repair ship fishes up the ends and joins them.
   - spell: What are the glass threads called?
     answer: optical fibers
-    acceptedAnswers: [optical fibres, optical fiber, optical fibre]
+    acceptedAnswers: [optical fibres, optical fiber, optical fibre, fiber optics, fibers]
   - spell: Does a message that takes longer to send mean more? Why or why not?
