@@ -13,7 +13,7 @@ import {
 import { findFreePort } from "../../../scripts/lib/processes";
 
 const ADMIN_DATABASE_URL =
-  process.env.TEST_DATABASE_URL ?? "postgres://localhost:5432/postgres?sslmode=disable";
+  process.env.DATABASE_URL ?? "postgres://localhost:5432/postgres?sslmode=disable";
 
 // pg defaults to $USER, which a container may not set; the Go server asks the operating system.
 pg.defaults.user = os.userInfo().username;
