@@ -24,22 +24,27 @@ export async function prepareFeedDatabase(environment) {
 export async function startFeedServer(environment) {
   const url = `http://127.0.0.1:${environment.PORT}`;
   const server = startFeedCommand(["serve"], environment);
+  await waitUntilReady(server, `${url}/readyz`);
+  return { ...server, url };
+}
+
+/** Resolves when `probeUrl` succeeds. Stops the `server` process and rejects if it never does. */
+export async function waitUntilReady(server, probeUrl) {
   const polling = new AbortController();
   try {
-    await Promise.race([server.completion, waitUntilReady(url, polling.signal)]);
+    await Promise.race([server.completion, pollUrl(probeUrl, polling.signal)]);
   } catch (error) {
     await server.stop();
     throw error;
   } finally {
     polling.abort();
   }
-  return { ...server, url };
 }
 
-async function waitUntilReady(url, signal) {
+async function pollUrl(url, signal) {
   const deadlineMs = Date.now() + READY_TIMEOUT_MS;
   for (;;) {
-    const result = await fetch(`${url}/readyz`, { signal }).catch((error) => error);
+    const result = await fetch(url, { signal }).catch((error) => error);
     if (result.ok) return;
     if (Date.now() > deadlineMs) {
       throw new Error(`${url} is not ready after ${READY_TIMEOUT_MS} ms`, { cause: result });

@@ -16,8 +16,8 @@ process.on("exit", () => runningProcesses.forEach(signalProcessGroup));
 /**
  * Starts `command` in its own process group, because `go run` and `npm run` do not forward signals
  * to their children. The group also ends when this process exits.
- * @returns {{ completion: Promise<void>, stop: () => Promise<void> }} `completion` rejects, with
- *   the end of the output, if the command fails before `stop` is called.
+ * @returns {{ pid: number, completion: Promise<void>, stop: () => Promise<void> }} `completion`
+ *   rejects, with the end of the output, if the command fails before `stop` is called.
  */
 export function startProcess(command, args, environment = {}) {
   const child = spawn(command, args, {
@@ -46,7 +46,7 @@ export function startProcess(command, args, environment = {}) {
     signalProcessGroup(child);
     return completion;
   }
-  return { completion, stop };
+  return { pid: child.pid, completion, stop };
 }
 
 /** Resolves with `port` if it is free on the loopback interface; 0 selects any free port. */

@@ -1,9 +1,6 @@
-import { randomBytes } from "node:crypto";
 import fs from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
-
-import pg from "pg";
 
 import {
   prepareFeedDatabase,
@@ -11,22 +8,7 @@ import {
   startFeedServer,
 } from "../../../scripts/lib/feedServer";
 import { findFreePort } from "../../../scripts/lib/processes";
-
-const ADMIN_DATABASE_URL =
-  process.env.DATABASE_URL ?? "postgres://localhost:5432/postgres?sslmode=disable";
-
-// pg defaults to $USER, which a container may not set; the Go server asks the operating system.
-pg.defaults.user = os.userInfo().username;
-
-async function dropDatabase(databaseName) {
-  const client = new pg.Client({ connectionString: ADMIN_DATABASE_URL });
-  await client.connect();
-  try {
-    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
-  } finally {
-    await client.end();
-  }
-}
+import { reserveTemporaryDatabase } from "../../../scripts/lib/temporaryDatabase";
 
 /**
  * Runs the Go feed server on a new database that holds the lesson library.
@@ -34,10 +16,9 @@ async function dropDatabase(databaseName) {
  * @returns {Promise<{ url: string, stop: () => Promise<void> }>} `stop` also drops the database.
  */
 export async function startTemporaryFeed({ voiceDirectory } = {}) {
-  const databaseName = `letterlark_e2e_${randomBytes(6).toString("hex")}`;
-  const databaseUrl = Object.assign(new URL(ADMIN_DATABASE_URL), { pathname: databaseName });
+  const database = reserveTemporaryDatabase();
   const environment = {
-    DATABASE_URL: databaseUrl.href,
+    DATABASE_URL: database.url,
     HOST: "127.0.0.1",
     VOICE_DIRECTORY: await fs.mkdtemp(path.join(os.tmpdir(), "letterlark-voices-")),
   };
@@ -46,7 +27,7 @@ export async function startTemporaryFeed({ voiceDirectory } = {}) {
   async function stop() {
     await server?.stop();
     await fs.rm(environment.VOICE_DIRECTORY, { recursive: true });
-    await dropDatabase(databaseName);
+    await database.drop();
   }
 
   try {
