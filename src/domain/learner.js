@@ -1,0 +1,30 @@
+import { graphemeSegments } from "unicode-segmenter/grapheme";
+
+export const MAX_NAME_LENGTH = 40;
+export const TIERS = [1, 2, 3];
+export const AVATAR_COLORS = ["indigo", "teal", "green", "amber", "plum", "slate"];
+
+/** Returns `name` as it is stored: trimmed, with single spaces. */
+export function normalizeLearnerName(name) {
+  return name.replace(/\s+/g, " ").trim();
+}
+
+/**
+ * @param {string} name
+ * @param {string[]} otherNames Names of the other learners on the device.
+ * @returns {"nameMissing" | "nameTooLong" | "nameTaken" | null}
+ */
+export function findNameProblem(name, otherNames) {
+  const normalizedName = normalizeLearnerName(name).toLowerCase();
+  if (normalizedName === "") return "nameMissing";
+  if ([...normalizedName].length > MAX_NAME_LENGTH) return "nameTooLong";
+  if (otherNames.some((otherName) => otherName.toLowerCase() === normalizedName))
+    return "nameTaken";
+  return null;
+}
+
+/** Returns the first character of `name` as a capital, or "" for an empty name. */
+export function getInitial(name) {
+  const [first] = graphemeSegments(name.trim());
+  return first?.segment.toUpperCase() ?? "";
+}
