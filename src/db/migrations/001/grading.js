@@ -1,0 +1,36 @@
+// An attempt and its answers copy the worksheet's text and mode, so a later edit changes no grade.
+export const GRADING_TABLES = `
+CREATE TABLE attempts (
+  id TEXT PRIMARY KEY,
+  worksheetId TEXT REFERENCES worksheets (id) ON DELETE SET NULL,
+  learnerId TEXT NOT NULL REFERENCES learners (id) ON DELETE CASCADE,
+  title TEXT NOT NULL,
+  passage TEXT,
+  mode TEXT NOT NULL CHECK (mode IN ('graded', 'practice')),
+  number INTEGER NOT NULL CHECK (number >= 1),
+  state TEXT NOT NULL CHECK (state IN ('in_progress', 'submitted', 'marked')),
+  questionIndex INTEGER NOT NULL CHECK (questionIndex >= 0),
+  startedAt TEXT NOT NULL,
+  submittedAt TEXT,
+  markedAt TEXT,
+  voidedAt TEXT,
+  scorePct REAL CHECK (scorePct BETWEEN 0 AND 100),
+  adultHelp TEXT CHECK (adultHelp IN ('none', 'verbal', 'held_tablet', 'physical'))
+) STRICT;
+CREATE INDEX attempts_by_learner ON attempts (learnerId, submittedAt);
+CREATE INDEX attempts_by_worksheet ON attempts (worksheetId);
+
+CREATE TABLE answers (
+  id TEXT PRIMARY KEY,
+  attemptId TEXT NOT NULL REFERENCES attempts (id) ON DELETE CASCADE,
+  questionId TEXT REFERENCES questions (id) ON DELETE SET NULL,
+  "order" INTEGER NOT NULL,
+  prompt TEXT NOT NULL,
+  expected TEXT,
+  text TEXT NOT NULL CHECK (length(text) <= 10000),
+  mark TEXT CHECK (mark IN ('correct', 'partial', 'incorrect')),
+  comment TEXT,
+  UNIQUE (attemptId, "order")
+) STRICT;
+CREATE INDEX answers_by_question ON answers (questionId);
+`;

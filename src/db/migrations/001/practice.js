@@ -1,0 +1,21 @@
+export const PRACTICE_TABLES = `
+-- items is a JSON array of strings.
+CREATE TABLE prompt_sets (
+  id TEXT PRIMARY KEY,
+  learnerId TEXT NOT NULL REFERENCES learners (id) ON DELETE CASCADE,
+  name TEXT NOT NULL CHECK (name <> ''),
+  items TEXT NOT NULL CHECK (json_array_length(items) BETWEEN 1 AND 50)
+) STRICT;
+CREATE INDEX prompt_sets_by_learner ON prompt_sets (learnerId);
+
+CREATE TABLE practice_rounds (
+  id TEXT PRIMARY KEY,
+  learnerId TEXT NOT NULL REFERENCES learners (id) ON DELETE CASCADE,
+  setId TEXT REFERENCES prompt_sets (id) ON DELETE SET NULL,
+  correct INTEGER NOT NULL CHECK (correct BETWEEN 0 AND 5),
+  helped INTEGER NOT NULL CHECK (helped BETWEEN 0 AND 5),
+  finishedAt TEXT NOT NULL
+) STRICT;
+CREATE INDEX practice_rounds_by_learner ON practice_rounds (learnerId, finishedAt);
+CREATE INDEX practice_rounds_by_set ON practice_rounds (setId);
+`;

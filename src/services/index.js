@@ -1,0 +1,25 @@
+import { createDatabase } from "@/db/database";
+
+import { createLearnerService } from "./learners.service";
+import { createPhotoService } from "./photos.service";
+import { createScrapbookService } from "./scrapbook.service";
+import { createSpeechService } from "./speech.service";
+import { createSystemSheetService } from "./systemSheets.service";
+import { createWebViewService } from "./webViews.service";
+
+/** Creates the services of one app instance. Nothing is opened or read until it is used. */
+export function createServices(adapters) {
+  const base = {
+    adapters,
+    database: createDatabase(adapters.sqlite),
+    systemSheets: createSystemSheetService(),
+    webViews: createWebViewService(),
+  };
+  const shared = { ...base, photos: createPhotoService(base), speech: createSpeechService(base) };
+
+  return {
+    ...shared,
+    learners: createLearnerService(shared),
+    scrapbook: createScrapbookService(shared),
+  };
+}

@@ -1,0 +1,86 @@
+import { listReferencedPhotoPaths } from "@/db/photos.repository";
+import { createAppError } from "@/utils/appError";
+
+export const PHOTO_DIRECTORY = "photos";
+export const STORED_PHOTO_SIZE_PX = 512;
+export const CAMERA_DENIED_KEY = "common.errors.cameraDenied";
+
+/**
+ * Photos are stored once, by a path relative to the documents directory, and never modified.
+ * Copies of a board share its files, so a file is deleted only when no row refers to it.
+ */
+export function createPhotoService({ adapters, database, systemSheets }) {
+  const { files, photos, system } = adapters;
+
+  async function pickOriginal(source) {
+    if (source === "library") return photos.pickPhoto();
+    if (await photos.requestCameraPermission()) return photos.takePhoto();
+    throw createAppError(CAMERA_DENIED_KEY, "camera permission was denied");
+  }
+
+  /** Re-encodes a cache file upright and without EXIF, and deletes the original. */
+  async function convertPhoto(originalUri, maxSizePx) {
+    try {
+      return await photos.reencodePhoto(originalUri, { maxSizePx });
+    } catch (cause) {
+      throw createAppError("common.errors.photoUnreadable", "photo re-encoding failed", { cause });
+    } finally {
+      await files.remove(originalUri);
+    }
+  }
+
+  /**
+   * Lets the user take or pick a photo. The caller removes or stores the resulting cache file.
+   * @param {"camera" | "library"} source
+   * @returns {Promise<{ uri: string, width: number, height: number } | null>} Null if cancelled.
+   */
+  async function acquirePhoto(source, maxSizePx) {
+    const original = await systemSheets.present(() => pickOriginal(source));
+    return original && convertPhoto(original.uri, maxSizePx);
+  }
+
+  /** Returns a new relative path for a JPEG in the photo directory. */
+  function createPhotoPath() {
+    return `${PHOTO_DIRECTORY}/${system.createId()}.jpg`;
+  }
+
+  /** Moves a converted photo into the photo directory and returns its relative path. */
+  async function storePhoto(convertedUri) {
+    const path = createPhotoPath();
+    await files.move(convertedUri, files.getDocumentUri(path));
+    return path;
+  }
+
+  async function listStoredPaths() {
+    const names = await files.listNames(files.getDocumentUri(PHOTO_DIRECTORY));
+    return names.map((name) => `${PHOTO_DIRECTORY}/${name}`);
+  }
+
+  return {
+    acquirePhoto,
+    convertPhoto,
+    createPhotoPath,
+    storePhoto,
+
+    /** Acquires and stores an avatar or cell photo. Returns its path, or null if cancelled. */
+    async addPhoto(source) {
+      const photo = await acquirePhoto(source, STORED_PHOTO_SIZE_PX);
+      return photo && storePhoto(photo.uri);
+    },
+
+    getDisplayUri: (path) => files.getDisplayUri(files.getDocumentUri(path)),
+
+    /**
+     * Deletes those of `candidatePaths` that no row refers to. Without the argument it checks every
+     * stored photo, which is safe only while no editor holds an unsaved one.
+     */
+    async deleteUnreferencedPhotos(candidatePaths) {
+      const paths = candidatePaths ?? (await listStoredPaths());
+      if (paths.length === 0) return;
+      const referencedPaths = await listReferencedPhotoPaths(database);
+      for (const path of paths) {
+        if (!referencedPaths.has(path)) await files.remove(files.getDocumentUri(path));
+      }
+    },
+  };
+}
