@@ -1,0 +1,62 @@
+import { useMemo } from "react";
+
+import {
+  getCompletedSentence,
+  getLastWord,
+  isSingleCharacter,
+  MAX_MESSAGE_LENGTH,
+} from "@/domain/message";
+import { t } from "@/i18n";
+
+import { useServices, useStores } from "./useApp";
+
+function createComposerActions(composer, speech, { session, toast }) {
+  const getSettings = () => session.getState().settings;
+
+  function speakKeyName(name) {
+    if (getSettings().speakFeedback) speech.speakFeedback(name);
+  }
+
+  function speakTypedCharacter(character, previousText, wasApplied) {
+    const { speakFeedback, speakWords, speakSentences } = getSettings();
+    const sentence = wasApplied && getCompletedSentence(previousText + character);
+    const word = wasApplied && (character === " " || sentence) && getLastWord(previousText);
+    if (speakSentences && sentence) speech.speakFeedback(sentence);
+    else if (speakWords && word) speech.speakFeedback(word);
+    else if (character === " ") speakKeyName(t("board.keys.space"));
+    else if (speakFeedback) speech.speakCharacter(character);
+  }
+
+  return {
+    /** @param {{ label: string, speakText?: ?string }} cell */
+    typeCell({ label, speakText }) {
+      const { text, typeLabel } = composer.getState();
+      const outcome = label === "" ? "unchanged" : typeLabel(label);
+      if (outcome === "tooLong") {
+        const maxLength = MAX_MESSAGE_LENGTH.toLocaleString("en-US");
+        toast.getState().showToast(t("board.messageFull", { maxLength }), { tone: "error" });
+      } else if (isSingleCharacter(label) && !speakText) {
+        speakTypedCharacter(label, text, outcome === "applied");
+      } else if (getSettings().speakWords) {
+        speech.speakFeedback(speakText || label);
+      }
+    },
+
+    deleteLast() {
+      if (composer.getState().deleteLast() === "applied") speakKeyName(t("board.keys.backspace"));
+    },
+
+    clearOrUndo() {
+      const { text, clearOrUndo } = composer.getState();
+      const keyName = t(text === "" ? "board.keys.undo" : "board.keys.clear");
+      if (clearOrUndo() === "applied") speakKeyName(keyName);
+    },
+  };
+}
+
+/** The edits that keys make to `composer`, each with the learner's spoken feedback. */
+export function useComposerActions(composer) {
+  const { speech } = useServices();
+  const stores = useStores();
+  return useMemo(() => createComposerActions(composer, speech, stores), [composer, speech, stores]);
+}

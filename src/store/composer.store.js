@@ -1,0 +1,47 @@
+import { createStore } from "zustand/vanilla";
+
+import { appendLabel, deleteLastCharacter, MAX_MESSAGE_LENGTH } from "@/domain/message";
+
+/**
+ * The text of one message or answer. Its edit actions return "applied", "unchanged", "rejected" or
+ * "tooLong".
+ * @param {object} [options]
+ * @param {string} [options.text]
+ * @param {string} [options.clearedText] What Undo restores.
+ * @param {(nextText: string, text: string) => boolean} [options.reviewEdit] False rejects the edit.
+ * @param {(state: { text: string, clearedText: string }) => void} [options.onChange]
+ */
+export function createComposerStore({ text = "", clearedText = "", reviewEdit, onChange } = {}) {
+  return createStore((set, get) => {
+    function applyEdit(nextText, nextClearedText = "") {
+      if (nextText === get().text) return "unchanged";
+      if (nextText.length > MAX_MESSAGE_LENGTH) return "tooLong";
+      if (reviewEdit && !reviewEdit(nextText, get().text)) {
+        set({ rejectionCount: get().rejectionCount + 1 });
+        return "rejected";
+      }
+      const nextState = { text: nextText, clearedText: nextClearedText };
+      set(nextState);
+      onChange?.(nextState);
+      return "applied";
+    }
+
+    return {
+      text,
+      clearedText,
+      rejectionCount: 0,
+
+      typeLabel: (label) => applyEdit(appendLabel(get().text, label)),
+      deleteLast: () => applyEdit(deleteLastCharacter(get().text)),
+      replaceText: (nextText) => applyEdit(nextText),
+
+      clearOrUndo() {
+        const current = get();
+        return current.text === "" ? applyEdit(current.clearedText) : applyEdit("", current.text);
+      },
+
+      /** Sets the text for a new question, without `reviewEdit` or `onChange`. */
+      resetText: (nextText = "") => set({ text: nextText, clearedText: "" }),
+    };
+  });
+}

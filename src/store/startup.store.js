@@ -1,0 +1,29 @@
+import { createStore } from "zustand/vanilla";
+
+/** Opens the database and the last learner. `status` is "loading", "ready" or "failed". */
+export function createStartupStore(services, { session, toast }) {
+  const { adapters, database, learners, speech } = services;
+
+  return createStore((set) => ({
+    status: "loading",
+    error: null,
+
+    /** Safe to call again after a failure. */
+    async startApp() {
+      speech.start();
+      try {
+        await database.waitUntilReady();
+        const learnerId = await learners.getActiveLearnerId();
+        if (learnerId) await session.getState().openLearner(learnerId);
+        set({ status: "ready", error: null });
+      } catch (error) {
+        set({ status: "failed", error });
+      }
+      try {
+        await adapters.system.excludeDataFromBackup();
+      } catch (error) {
+        toast.getState().showError(error, "common.errors.backupExclusionFailed");
+      }
+    },
+  }));
+}
