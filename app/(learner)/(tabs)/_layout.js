@@ -1,0 +1,13 @@
+import { Tabs } from "expo-router/js-tabs";
+
+import { TAB_ICONS, TabBar } from "@/components/home/TabBar";
+
+export default function HomeLayout() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {Object.keys(TAB_ICONS).map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,4 @@
+/** Opens every link from outside the app at the learner picker. */
+export function redirectSystemPath() {
+  return "/";
+}

@@ -1,0 +1,23 @@
+import { createServices } from "@/services";
+
+import { seedLearners } from "./learners";
+
+// Each seeder takes `(services, learnersByName)` and adds one feature's sample data.
+const DEMO_SEEDERS = [];
+
+async function seedDemo(services) {
+  const learnersByName = await seedLearners(services);
+  for (const seedFeature of DEMO_SEEDERS) await seedFeature(services, learnersByName);
+}
+
+const SEEDS = { demo: seedDemo };
+
+/** Loads the sample data called `seedName`, unless the database already has a learner. */
+export async function seedDatabase(adapters, seedName) {
+  if (!Object.hasOwn(SEEDS, seedName)) {
+    throw new RangeError(`seed must be one of ${Object.keys(SEEDS)}, received "${seedName}"`);
+  }
+  const services = createServices(adapters);
+  const existingLearners = await services.learners.listLearners();
+  if (existingLearners.length === 0) await SEEDS[seedName](services);
+}

@@ -1,0 +1,13 @@
+import { KeyResponseSection } from "./KeyResponseSection";
+import { LookSection } from "./LookSection";
+import { ProfileSection } from "./ProfileSection";
+
+/**
+ * The entries of the Settings menu, in order. Each has the label `settings.sections.<id>`, and
+ * either a `Component` of cards or the `href` of another adult screen.
+ */
+export const SETTINGS_SECTIONS = [
+  { id: "profile", icon: "person-outline", Component: ProfileSection },
+  { id: "keys", icon: "finger-print-outline", Component: KeyResponseSection },
+  { id: "look", icon: "contrast-outline", Component: LookSection },
+];

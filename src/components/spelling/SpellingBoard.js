@@ -1,0 +1,58 @@
+import { View } from "react-native";
+
+import { useAppStore } from "@/hooks/useApp";
+import { useBoardGeometry } from "@/hooks/useBoardGeometry";
+import { useComposerActions } from "@/hooks/useComposerActions";
+
+import { ActionKey } from "./ActionKey";
+import { EditKeys } from "./EditKeys";
+import { KeyGrid } from "./KeyGrid";
+import { MessageBar } from "./MessageBar";
+import { QuickWords } from "./QuickWords";
+
+/**
+ * The keys, message bar and quick words of every spelling screen. Put it in a `SpellingScreen`.
+ * @param {object} props
+ * @param {object} props.composer From `useComposer`, or the session's.
+ * @param {import("@/domain/layouts").Layout} [props.layout] Defaults to the learner's own.
+ * @param {object} [props.primaryKey] `ActionKey` props for the Save or Done key.
+ * @param {import("react").ReactNode} [props.topRow] The question or the suggestions.
+ * @param {Function} [props.getSegments] See `MessageBar`.
+ * @param {string} [props.hintCharacter] The key to outline, or " " for Space.
+ * @param {{ character: string }} [props.pageRequest] Each new object turns the stencil to the page
+ *   of that character.
+ */
+export function SpellingBoard(props) {
+  const { composer, primaryKey, topRow, getSegments, placeholder, hintCharacter } = props;
+  const geometry = useBoardGeometry();
+  const learnerLayout = useAppStore("session", (session) => session.layout);
+  const actions = useComposerActions(composer);
+
+  return (
+    <>
+      {topRow && <View style={[{ position: "absolute" }, geometry.topRow]}>{topRow}</View>}
+      <MessageBar
+        composer={composer}
+        rect={topRow ? geometry.message : geometry.expandedMessage}
+        isCompact={geometry.isCompact}
+        getSegments={getSegments}
+        placeholder={placeholder}
+      />
+      <KeyGrid
+        layout={props.layout ?? learnerLayout}
+        geometry={geometry}
+        hintCharacter={hintCharacter}
+        pageRequest={props.pageRequest}
+        onSelectCell={actions.typeCell}
+      />
+      <EditKeys
+        composer={composer}
+        actions={actions}
+        geometry={geometry}
+        isSpaceHinted={hintCharacter === " "}
+      />
+      {primaryKey && <ActionKey {...primaryKey} rect={geometry.primary} />}
+      <QuickWords rects={geometry.quickWords} />
+    </>
+  );
+}
