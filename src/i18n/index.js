@@ -7,6 +7,7 @@ import boards from "./en/boards.json";
 import common from "./en/common.json";
 import gate from "./en/gate.json";
 import grading from "./en/grading.json";
+import icons from "./en/icons.json";
 import learners from "./en/learners.json";
 import lessons from "./en/lessons.json";
 import practice from "./en/practice.json";
@@ -25,6 +26,7 @@ const i18n = new I18n({
     common,
     gate,
     grading,
+    icons,
     learners,
     lessons,
     practice,
