@@ -1,9 +1,12 @@
 // An attempt and its answers copy the worksheet's text and mode, so a later edit changes no grade.
+// historyId is shared by a learner's attempts at one worksheet, and outlives that worksheet. It
+// references no table and is compared only within one learner, so an import may keep its value.
 export const GRADING_TABLES = `
 CREATE TABLE attempts (
   id TEXT PRIMARY KEY,
   worksheetId TEXT REFERENCES worksheets (id) ON DELETE SET NULL,
   learnerId TEXT NOT NULL REFERENCES learners (id) ON DELETE CASCADE,
+  historyId TEXT NOT NULL,
   title TEXT NOT NULL,
   passage TEXT,
   mode TEXT NOT NULL CHECK (mode IN ('graded', 'practice')),
@@ -15,10 +18,14 @@ CREATE TABLE attempts (
   markedAt TEXT,
   voidedAt TEXT,
   scorePct REAL CHECK (scorePct BETWEEN 0 AND 100),
-  adultHelp TEXT CHECK (adultHelp IN ('none', 'verbal', 'held_tablet', 'physical'))
+  adultHelp TEXT CHECK (adultHelp IN ('none', 'verbal', 'held_tablet', 'physical')),
+  CHECK ((state = 'in_progress') = (submittedAt IS NULL)),
+  CHECK ((state = 'marked') = (scorePct IS NOT NULL)),
+  CHECK (state <> 'marked' OR mode = 'graded')
 ) STRICT;
-CREATE INDEX attempts_by_learner ON attempts (learnerId, submittedAt);
+CREATE INDEX attempts_by_learner ON attempts (learnerId, historyId);
 CREATE INDEX attempts_by_worksheet ON attempts (worksheetId);
+CREATE UNIQUE INDEX attempts_in_progress ON attempts (worksheetId) WHERE state = 'in_progress';
 
 CREATE TABLE answers (
   id TEXT PRIMARY KEY,
