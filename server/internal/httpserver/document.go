@@ -52,7 +52,6 @@ func writeDocument(c *gin.Context, response *document) {
 		body = response.gzipped
 		c.Header("Content-Encoding", "gzip")
 	}
-	c.Header("Content-Length", strconv.Itoa(len(body)))
 	c.Data(http.StatusOK, "application/json; charset=utf-8", body)
 }
 
