@@ -12,7 +12,8 @@ CREATE TABLE lessons (
 ) STRICT;
 CREATE INDEX lessons_by_learner ON lessons (learnerId, date);
 
--- acceptedAnswers is a JSON array of strings.
+-- acceptedAnswers is a JSON array of strings. A custom lesson's read step keeps the asterisks around
+-- its spelling words, and each of those words follows it as a spell step with isMarkedWord.
 CREATE TABLE lesson_steps (
   id TEXT PRIMARY KEY,
   lessonId TEXT NOT NULL REFERENCES lessons (id) ON DELETE CASCADE,
@@ -21,9 +22,11 @@ CREATE TABLE lesson_steps (
   text TEXT NOT NULL,
   answer TEXT,
   acceptedAnswers TEXT NOT NULL CHECK (json_type(acceptedAnswers) = 'array'),
+  isMarkedWord INTEGER NOT NULL DEFAULT 0 CHECK (isMarkedWord IN (0, 1)),
   UNIQUE (lessonId, "order")
 ) STRICT;
 
+-- support is the highest level at which a key was checked.
 CREATE TABLE lesson_progress (
   id TEXT PRIMARY KEY,
   learnerId TEXT NOT NULL REFERENCES learners (id) ON DELETE CASCADE,
@@ -36,4 +39,27 @@ CREATE TABLE lesson_progress (
   UNIQUE (learnerId, lessonId)
 ) STRICT;
 CREATE INDEX lesson_progress_by_lesson ON lesson_progress (lessonId);
+
+-- The text of a spell step, finished or not.
+CREATE TABLE lesson_answers (
+  id TEXT PRIMARY KEY,
+  progressId TEXT NOT NULL REFERENCES lesson_progress (id) ON DELETE CASCADE,
+  stepIndex INTEGER NOT NULL CHECK (stepIndex >= 0),
+  text TEXT NOT NULL,
+  isDone INTEGER NOT NULL CHECK (isDone IN (0, 1)),
+  UNIQUE (progressId, stepIndex)
+) STRICT;
+
+-- One row each time a lesson is finished. It outlives a restart or deletion of the lesson.
+CREATE TABLE lesson_results (
+  id TEXT PRIMARY KEY,
+  learnerId TEXT NOT NULL REFERENCES learners (id) ON DELETE CASCADE,
+  title TEXT NOT NULL,
+  support TEXT NOT NULL CHECK (support IN ('none', 'low', 'high')),
+  errors INTEGER NOT NULL CHECK (errors >= 0),
+  questionCount INTEGER NOT NULL,
+  answeredCount INTEGER NOT NULL CHECK (answeredCount BETWEEN 0 AND questionCount),
+  finishedAt TEXT NOT NULL
+) STRICT;
+CREATE INDEX lesson_results_by_learner ON lesson_results (learnerId, finishedAt);
 `;
