@@ -6,6 +6,7 @@ import {
   isSingleCharacter,
   MAX_MESSAGE_LENGTH,
 } from "@/domain/message";
+import { applySuggestion } from "@/domain/prediction/words";
 import { t } from "@/i18n";
 
 import { useServices, useStores } from "./useApp";
@@ -27,19 +28,30 @@ function createComposerActions(composer, speech, { session, toast }) {
     else if (speakFeedback) speech.speakCharacter(character);
   }
 
+  function showMessageFull() {
+    const maxLength = MAX_MESSAGE_LENGTH.toLocaleString("en-US");
+    toast.getState().showToast(t("board.messageFull", { maxLength }), { tone: "error" });
+  }
+
   return {
     /** @param {{ label: string, speakText?: ?string }} cell */
     typeCell({ label, speakText }) {
       const { text, typeLabel } = composer.getState();
       const outcome = label === "" ? "unchanged" : typeLabel(label);
       if (outcome === "tooLong") {
-        const maxLength = MAX_MESSAGE_LENGTH.toLocaleString("en-US");
-        toast.getState().showToast(t("board.messageFull", { maxLength }), { tone: "error" });
+        showMessageFull();
       } else if (isSingleCharacter(label) && !speakText) {
         speakTypedCharacter(label, text, outcome === "applied");
       } else if (getSettings().speakWords) {
         speech.speakFeedback(speakText || label);
       }
+    },
+
+    pickSuggestion(word) {
+      const { text, replaceText } = composer.getState();
+      const outcome = replaceText(applySuggestion(text, word.toUpperCase()));
+      if (outcome === "tooLong") showMessageFull();
+      else if (getSettings().speakWords) speech.speakFeedback(word);
     },
 
     deleteLast() {

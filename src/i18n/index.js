@@ -11,6 +11,7 @@ import icons from "./en/icons.json";
 import learners from "./en/learners.json";
 import lessons from "./en/lessons.json";
 import practice from "./en/practice.json";
+import prediction from "./en/prediction.json";
 import scrapbook from "./en/scrapbook.json";
 import settings from "./en/settings.json";
 import transfer from "./en/transfer.json";
@@ -30,6 +31,7 @@ const i18n = new I18n({
     learners,
     lessons,
     practice,
+    prediction,
     scrapbook,
     settings,
     transfer,

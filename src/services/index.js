@@ -2,6 +2,7 @@ import { createDatabase } from "@/db/database";
 
 import { createLearnerService } from "./learners.service";
 import { createPhotoService } from "./photos.service";
+import { createPredictionService } from "./prediction.service";
 import { createScrapbookService } from "./scrapbook.service";
 import { createSpeechService } from "./speech.service";
 import { createSystemSheetService } from "./systemSheets.service";
@@ -20,6 +21,7 @@ export function createServices(adapters) {
   return {
     ...shared,
     learners: createLearnerService(shared),
+    prediction: createPredictionService(shared),
     scrapbook: createScrapbookService(shared),
   };
 }

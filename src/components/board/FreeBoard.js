@@ -1,7 +1,10 @@
 import { SpellingBoard } from "@/components/spelling/SpellingBoard";
 import { useAction } from "@/hooks/useAction";
-import { useAppStore, useLearner, useServices, useToast } from "@/hooks/useApp";
+import { useAppStore, useLearner, useServices, useSettings, useToast } from "@/hooks/useApp";
+import { usePrediction } from "@/hooks/usePrediction";
 import { t } from "@/i18n";
+
+import { SuggestionRow } from "./SuggestionRow";
 
 /** The learner's own message, on the Board tab and behind Talk. */
 export function FreeBoard() {
@@ -9,6 +12,8 @@ export function FreeBoard() {
   const { showToast } = useToast();
   const learner = useLearner();
   const composer = useAppStore("session", (session) => session.composer);
+  const { wordPrediction } = useSettings();
+  const { predictorQuery, learnSpokenText } = usePrediction(composer);
 
   const [saveMessage] = useAction(async () => {
     const { text } = composer.getState();
@@ -23,5 +28,14 @@ export function FreeBoard() {
     icon: "bookmark-outline",
     onSelect: saveMessage,
   };
-  return <SpellingBoard composer={composer} primaryKey={saveKey} />;
+  return (
+    <SpellingBoard
+      composer={composer}
+      primaryKey={saveKey}
+      topRowKeys={
+        wordPrediction && <SuggestionRow composer={composer} predictorQuery={predictorQuery} />
+      }
+      onSpeak={learnSpokenText}
+    />
+  );
 }

@@ -1,5 +1,6 @@
 import { KeyResponseSection } from "./KeyResponseSection";
 import { LookSection } from "./LookSection";
+import { PredictionSection } from "./PredictionSection";
 import { ProfileSection } from "./ProfileSection";
 
 /**
@@ -9,5 +10,6 @@ import { ProfileSection } from "./ProfileSection";
 export const SETTINGS_SECTIONS = [
   { id: "profile", icon: "person-outline", Component: ProfileSection },
   { id: "keys", icon: "finger-print-outline", Component: KeyResponseSection },
+  { id: "prediction", icon: "text-outline", Component: PredictionSection },
   { id: "look", icon: "contrast-outline", Component: LookSection },
 ];

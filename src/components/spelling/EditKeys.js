@@ -8,8 +8,15 @@ import { ActionKey } from "./ActionKey";
 
 export const BOARD_MESSAGE_ID = "board-message";
 
-function SpeakKey({ composer, rect }) {
+function SpeakKey({ composer, rect, onSpeak }) {
   const { isSpeaking, toggleSpeech } = useSpeakToggle(BOARD_MESSAGE_ID);
+
+  function toggleMessage() {
+    const { text } = composer.getState();
+    toggleSpeech(text);
+    if (!isSpeaking) onSpeak?.(text);
+  }
+
   return (
     <ActionKey
       id="speak"
@@ -17,7 +24,7 @@ function SpeakKey({ composer, rect }) {
       icon={isSpeaking ? "stop" : "volume-high"}
       tone="solid"
       rect={rect}
-      onSelect={() => toggleSpeech(composer.getState().text)}
+      onSelect={toggleMessage}
     />
   );
 }
@@ -36,10 +43,11 @@ function ClearKey({ composer, rect, onSelect }) {
 }
 
 /** Speak, Backspace, Space and Clear. */
-export const EditKeys = memo(function EditKeys({ composer, actions, geometry, isSpaceHinted }) {
+export const EditKeys = memo(function EditKeys(props) {
+  const { composer, actions, geometry, isSpaceHinted, onSpeak } = props;
   return (
     <>
-      <SpeakKey composer={composer} rect={geometry.speak} />
+      <SpeakKey composer={composer} rect={geometry.speak} onSpeak={onSpeak} />
       <ActionKey
         id="backspace"
         label={t("board.keys.backspace")}

@@ -16,14 +16,18 @@ import { QuickWords } from "./QuickWords";
  * @param {object} props.composer From `useComposer`, or the session's.
  * @param {import("@/domain/layouts").Layout} [props.layout] Defaults to the learner's own.
  * @param {object} [props.primaryKey] `ActionKey` props for the Save or Done key.
- * @param {import("react").ReactNode} [props.topRow] The question or the suggestions.
+ * @param {import("react").ReactNode} [props.topRow] The question.
+ * @param {import("react").ReactNode} [props.topRowKeys] Keys that position themselves in
+ *   `geometry.topRow`, instead of `topRow`.
+ * @param {(text: string) => void} [props.onSpeak] Called when the Speak key starts the message.
  * @param {Function} [props.getSegments] See `MessageBar`.
  * @param {string} [props.hintCharacter] The key to outline, or " " for Space.
  * @param {{ character: string }} [props.pageRequest] Each new object turns the stencil to the page
  *   of that character.
  */
 export function SpellingBoard(props) {
-  const { composer, primaryKey, topRow, getSegments, placeholder, hintCharacter } = props;
+  const { composer, primaryKey, topRow, topRowKeys, getSegments, placeholder, hintCharacter } =
+    props;
   const geometry = useBoardGeometry();
   const learnerLayout = useAppStore("session", (session) => session.layout);
   const actions = useComposerActions(composer);
@@ -31,9 +35,10 @@ export function SpellingBoard(props) {
   return (
     <>
       {topRow && <View style={[{ position: "absolute" }, geometry.topRow]}>{topRow}</View>}
+      {topRowKeys}
       <MessageBar
         composer={composer}
-        rect={topRow ? geometry.message : geometry.expandedMessage}
+        rect={topRow || topRowKeys ? geometry.message : geometry.expandedMessage}
         isCompact={geometry.isCompact}
         getSegments={getSegments}
         placeholder={placeholder}
@@ -49,6 +54,7 @@ export function SpellingBoard(props) {
         composer={composer}
         actions={actions}
         geometry={geometry}
+        onSpeak={props.onSpeak}
         isSpaceHinted={hintCharacter === " "}
       />
       {primaryKey && <ActionKey {...primaryKey} rect={geometry.primary} />}

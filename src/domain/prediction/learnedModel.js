@@ -10,6 +10,8 @@ export const AFTER_NUMBER = "#";
 
 /** @typedef {{ previousWord: string, word: string, useCount: number }} WordPair */
 
+const getPairKey = ({ previousWord, word }) => `${previousWord} ${word}`;
+
 /**
  * Counts the pairs of adjacent words in `text`. The first word of a sentence follows
  * SENTENCE_START.
@@ -23,12 +25,25 @@ export function countWordPairs(text) {
       const previousToken = words[index - 1] ?? SENTENCE_START;
       const previousWord =
         index === 0 || isSuggestible(previousToken) ? previousToken : AFTER_NUMBER;
-      const key = `${previousWord} ${word}`;
+      const key = getPairKey({ previousWord, word });
       const useCount = (pairsByKey.get(key)?.useCount ?? 0) + 1;
       pairsByKey.set(key, { previousWord, word, useCount });
     });
   }
   return [...pairsByKey.values()];
+}
+
+/** Like `countWordPairs`, without the uses that `earlierText` already contained. */
+export function countAddedWordPairs(text, earlierText) {
+  const earlierCounts = new Map(
+    countWordPairs(earlierText).map((pair) => [getPairKey(pair), pair.useCount]),
+  );
+  return countWordPairs(text)
+    .map((pair) => ({
+      ...pair,
+      useCount: pair.useCount - (earlierCounts.get(getPairKey(pair)) ?? 0),
+    }))
+    .filter(({ useCount }) => useCount > 0);
 }
 
 const createDistribution = () => ({ totalCount: 0, countsByWordId: new Map() });
@@ -62,11 +77,15 @@ export function createLearnedModel(table, pairs) {
 
   for (const { previousWord, word, useCount } of pairs) {
     if (!idsByWord.has(word)) idsByWord.set(word, assignWordId(word));
+    const wordId = idsByWord.get(word);
+    addCount(wordDistribution, wordId, useCount);
+
+    // An unknown word in a pair seen once may be a mistyping, so it must not lead the next words.
+    if (wordId >= table.words.length && useCount === 1) continue;
     if (!distributionsByPreviousWord.has(previousWord)) {
       distributionsByPreviousWord.set(previousWord, createDistribution());
     }
-    addCount(wordDistribution, idsByWord.get(word), useCount);
-    addCount(distributionsByPreviousWord.get(previousWord), idsByWord.get(word), useCount);
+    addCount(distributionsByPreviousWord.get(previousWord), wordId, useCount);
   }
 
   /** Raises the `scores` of the words that the learner uses, most of all after `previousWord`. */

@@ -1,4 +1,4 @@
-import { AFTER_NUMBER, countWordPairs } from "./learnedModel";
+import { AFTER_NUMBER, countAddedWordPairs, countWordPairs } from "./learnedModel";
 import { MAX_WORD_LENGTH, SENTENCE_START } from "./words";
 
 describe("countWordPairs", () => {
@@ -17,5 +17,13 @@ describe("countWordPairs", () => {
 
   it("ignores a run of letters longer than MAX_WORD_LENGTH", () => {
     expect(countWordPairs("A".repeat(MAX_WORD_LENGTH + 1))).toEqual([]);
+  });
+});
+
+describe("countAddedWordPairs", () => {
+  it("counts only the uses that were added to the earlier text", () => {
+    expect(countAddedWordPairs("NO NO NO", "NO NO")).toEqual([
+      { previousWord: "no", word: "no", useCount: 1 },
+    ]);
   });
 });

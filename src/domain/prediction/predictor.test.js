@@ -86,6 +86,10 @@ describe("suggestWords with learned pairs", () => {
     expect(suggestWords("I WANT ", { learnedText })[0]).toBe("trains");
   });
 
+  it("does not offer a word mistyped once as the next word", () => {
+    expect(suggestWords("I ", { learnedText: "I WNAT WATER" })).not.toContain("wnat");
+  });
+
   it("keeps the common first words after a long prompt set", () => {
     const learnedText = table.words.slice(1000, 1050).join("\n");
 

@@ -2,7 +2,6 @@
 export const SENTENCE_START = "";
 export const MAX_WORD_LENGTH = 30;
 
-// Holds the current word and its context, so that the cost does not grow with the message.
 const DRAFT_TAIL_LENGTH = 200;
 const TOKEN = /[\p{L}\p{M}\p{N}][\p{L}\p{M}\p{N}'’]*/gu;
 const SENTENCE_END = /[.?!\n]/;
@@ -11,8 +10,13 @@ const SPELLED_WORD = /^[\p{L}\p{M}']+$/u;
 const normalizeWord = (token) => token.toLowerCase().replace(/’/g, "'");
 const splitWords = (sentence) => (sentence.match(TOKEN) ?? []).map(normalizeWord);
 
+/** Returns the end of `text`, which is all that prediction reads however long the message is. */
+export function getDraftTail(text) {
+  return text.slice(-DRAFT_TAIL_LENGTH);
+}
+
 function getLastToken(text) {
-  const lastToken = text.slice(-DRAFT_TAIL_LENGTH).match(TOKEN)?.at(-1) ?? "";
+  const lastToken = getDraftTail(text).match(TOKEN)?.at(-1) ?? "";
   return text.endsWith(lastToken) ? lastToken : "";
 }
 
@@ -42,7 +46,7 @@ export function splitSentences(text) {
  * @returns {{ context: string[], prefix: string }} `context` begins with SENTENCE_START.
  */
 export function parseDraft(text) {
-  const sentence = text.slice(-DRAFT_TAIL_LENGTH).split(SENTENCE_END).at(-1);
+  const sentence = getDraftTail(text).split(SENTENCE_END).at(-1);
   const words = splitWords(sentence);
   const prefix = getLastToken(sentence) ? words.pop() : "";
   return { context: [SENTENCE_START, ...words], prefix };

@@ -1,0 +1,99 @@
+import { memo, useDeferredValue, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { Key } from "@/components/spelling/Key";
+import { KeyText } from "@/components/spelling/KeyText";
+import { formatMessage, getLastWord } from "@/domain/message";
+import { applySuggestion, getDraftTail } from "@/domain/prediction/words";
+import { createEqualShares, splitIntoColumns } from "@/domain/rectangles";
+import { useSettings } from "@/hooks/useApp";
+import { useBoardGeometry } from "@/hooks/useBoardGeometry";
+import { useComposerActions } from "@/hooks/useComposerActions";
+import { useStyles } from "@/hooks/useTheme";
+import { t } from "@/i18n";
+import { RADII } from "@/theme/tokens";
+
+const TABLET_SLOT_COUNT = 5;
+const PHONE_SLOT_COUNT = 3;
+const MIN_FONT_SIZE = 13;
+const MAX_FONT_SIZE = 24;
+const SLOT_PADDING = 12;
+// A generous estimate for the key font, in ems.
+const CAPITAL_WIDTH = 0.72;
+const LOWERCASE_WIDTH = 0.6;
+
+function calculateFontSize(text, rect, { sentenceCase }) {
+  const textWidthEm = text.length * (sentenceCase ? LOWERCASE_WIDTH : CAPITAL_WIDTH);
+  const fittingSize = (rect.width - SLOT_PADDING) / textWidthEm;
+  return Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, rect.width / 5, fittingSize));
+}
+
+const Slots = memo(function Slots({ composer, predictor, text }) {
+  const styles = useStyles(createStyles);
+  const settings = useSettings();
+  const { topRow, gap, isCompact } = useBoardGeometry();
+  const { pickSuggestion } = useComposerActions(composer);
+  const slotCount = isCompact ? PHONE_SLOT_COUNT : TABLET_SLOT_COUNT;
+  const words = useMemo(
+    () => predictor?.suggestWords(text, slotCount) ?? [],
+    [predictor, text, slotCount],
+  );
+
+  return splitIntoColumns(topRow, createEqualShares(slotCount), gap).map((rect, index) => {
+    const id = `suggestion-${index}`;
+    const word = words[index];
+    if (!word) return <View key={id} style={[styles.emptySlot, rect]} />;
+
+    const shownWord = getLastWord(formatMessage(applySuggestion(text, word), settings).trimEnd());
+    const fontSize = calculateFontSize(shownWord, rect, settings);
+    return (
+      <Key
+        key={id}
+        id={id}
+        label={word}
+        rect={rect}
+        tone="tinted"
+        onSelect={() => pickSuggestion(word)}
+      >
+        {(color) => (
+          <KeyText fontSize={fontSize} color={color} lineCount={2}>
+            {shownWord}
+          </KeyText>
+        )}
+      </Key>
+    );
+  });
+});
+
+function RetryKey({ onSelect }) {
+  const { topRow, isCompact } = useBoardGeometry();
+  const label = t("prediction.loadFailed");
+  return (
+    <Key id="suggestions-retry" label={label} rect={topRow} tone="action" onSelect={onSelect}>
+      {(color) => (
+        <KeyText fontSize={isCompact ? 14 : 17} color={color} lineCount={2}>
+          {label}
+        </KeyText>
+      )}
+    </Key>
+  );
+}
+
+/** Word suggestions in fixed slots above the message. The slots stay empty while loading. */
+export function SuggestionRow({ composer, predictorQuery }) {
+  // Deferred, so that the typed letter is on screen before the suggestions are computed.
+  const text = useDeferredValue(useStore(composer, (state) => getDraftTail(state.text)));
+  if (predictorQuery.error) return <RetryKey onSelect={predictorQuery.reload} />;
+  return <Slots composer={composer} predictor={predictorQuery.data} text={text} />;
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    emptySlot: {
+      position: "absolute",
+      borderWidth: 1.5,
+      borderRadius: RADII.card,
+      borderColor: colors.hairline,
+    },
+  });
