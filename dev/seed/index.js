@@ -1,9 +1,10 @@
 import { createServices } from "@/services";
 
 import { seedLearners } from "./learners";
+import { seedWorksheets } from "./worksheets";
 
 // Each seeder takes `(services, learnersByName)` and adds one feature's sample data.
-const DEMO_SEEDERS = [];
+const DEMO_SEEDERS = [seedWorksheets];
 
 async function seedDemo(services) {
   const learnersByName = await seedLearners(services);

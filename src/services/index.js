@@ -7,6 +7,8 @@ import { createScrapbookService } from "./scrapbook.service";
 import { createSpeechService } from "./speech.service";
 import { createSystemSheetService } from "./systemSheets.service";
 import { createWebViewService } from "./webViews.service";
+import { createWorksheetImportService } from "./worksheetImport.service";
+import { createWorksheetService } from "./worksheets.service";
 
 /** Creates the services of one app instance. Nothing is opened or read until it is used. */
 export function createServices(adapters) {
@@ -23,5 +25,7 @@ export function createServices(adapters) {
     learners: createLearnerService(shared),
     prediction: createPredictionService(shared),
     scrapbook: createScrapbookService(shared),
+    worksheetImport: createWorksheetImportService(shared),
+    worksheets: createWorksheetService(shared),
   };
 }

@@ -1,16 +1,20 @@
 import { HomeHeader } from "@/components/home/HomeHeader";
-import { CardGrid } from "@/components/ui/CardGrid";
-import { PageTitle } from "@/components/ui/PageTitle";
+import { QueryResult } from "@/components/ui/QueryResult";
 import { Screen } from "@/components/ui/Screen";
-import { t } from "@/i18n";
+import { WorksheetList } from "@/components/worksheets/WorksheetList";
+import { useLearner, useServices } from "@/hooks/useApp";
+import { useQuery } from "@/hooks/useQuery";
 
 export default function WorksheetsScreen() {
+  const { worksheets } = useServices();
+  const learner = useLearner();
+  const query = useQuery(() => worksheets.listWorksheets(learner.id));
+
   return (
     <Screen isTab header={<HomeHeader />}>
-      <CardGrid
-        sections={[]}
-        ListHeaderComponent={<PageTitle title={t("common.tabs.worksheets")} />}
-      />
+      <QueryResult query={query}>
+        {(summaries) => <WorksheetList worksheets={summaries} onRemove={query.reload} />}
+      </QueryResult>
     </Screen>
   );
 }

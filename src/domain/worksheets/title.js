@@ -1,9 +1,9 @@
 import { getHeaderKey } from "./boilerplate";
+import { MAX_TITLE_LENGTH } from "./draftRules";
 import { splitInlineAnswer } from "./inlineAnswers";
 import { asksForAnswer, countWords, startsLowercase, startsWithInstruction } from "./phrases";
 import { collapseWhitespace } from "./textLines";
 
-const MAX_TITLE_LENGTH = 100;
 const MAX_TITLE_INDEX = 5;
 const MAX_SHORT_TITLE_WORD_COUNT = 6;
 const TITLE_LABEL = /^(?:(?:title|worksheet|topic) ?:|#)\s{1,3}(?=\S)/i;

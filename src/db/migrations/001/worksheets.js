@@ -14,7 +14,7 @@ CREATE TABLE questions (
   id TEXT PRIMARY KEY,
   worksheetId TEXT NOT NULL REFERENCES worksheets (id) ON DELETE CASCADE,
   "order" INTEGER NOT NULL,
-  prompt TEXT NOT NULL,
+  prompt TEXT NOT NULL CHECK (prompt <> ''),
   expected TEXT,
   UNIQUE (worksheetId, "order")
 ) STRICT;

@@ -1,0 +1,107 @@
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Bar } from "@/components/ui/Bar";
+import { Button } from "@/components/ui/Button";
+import { Screen, ScrollBody } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { UnsavedChangesGuard, useLeaveAfterSave } from "@/components/ui/UnsavedChangesGuard";
+import { isFilledQuestion } from "@/domain/worksheets/draftRules";
+import { useAction } from "@/hooks/useAction";
+import { useToast } from "@/hooks/useApp";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useScreenSize } from "@/hooks/useScreenSize";
+import { useStyles } from "@/hooks/useTheme";
+import { useWorksheetDraft } from "@/hooks/useWorksheetDraft";
+import { t } from "@/i18n";
+
+import { QuestionList } from "./QuestionList";
+import { WorksheetDetails } from "./WorksheetDetails";
+
+const MIN_TWO_PANE_WIDTH = 960;
+
+/**
+ * The one screen on which a worksheet is checked before it is stored, whatever its source.
+ * @param {object} props
+ * @param {import("@/domain/worksheets/draft").Draft} props.initialDraft
+ * @param {{ code: string, values?: object }[]} [props.notices]
+ * @param {boolean} [props.isStored] The draft is an edit of a stored worksheet.
+ * @param {(draft: object) => Promise<*>} props.onSave
+ */
+export function WorksheetReview({ initialDraft, notices = [], isStored, onSave }) {
+  const styles = useStyles(createStyles);
+  const { width } = useScreenSize();
+  const { showToast } = useToast();
+  const goBack = useGoBack("/worksheets");
+  const [isLeaving, leaveScreen] = useLeaveAfterSave(goBack);
+  const editor = useWorksheetDraft(initialDraft);
+  const listRef = useRef(null);
+  const { draft } = editor;
+  const questionCount = draft.questions.filter(isFilledQuestion).length;
+  const hasImportedText = !isStored && (questionCount > 0 || draft.passage !== "");
+  const hasTwoPanes = width >= MIN_TWO_PANE_WIDTH;
+
+  const [saveWorksheet, isSaving] = useAction(async () => {
+    if (isLeaving) return;
+    const problem = editor.revealProblems();
+    if (problem) listRef.current.showProblem(problem);
+    // The service refuses a draft with a problem, and its error becomes the toast.
+    await onSave(draft);
+    showToast(t("worksheets.review.saved"));
+    leaveScreen();
+  });
+
+  const header = (
+    <ScreenHeader
+      icon="document-text"
+      accent="worksheets"
+      title={t(`worksheets.review.${isStored ? "editTitle" : "title"}`)}
+      subtitle={t(`worksheets.review.${isStored ? "editSubtitle" : "subtitle"}`)}
+      onBack={goBack}
+    />
+  );
+  const footer = (
+    <Bar edge="bottom" isActionBar>
+      <Button
+        label={t(isStored ? "common.cancel" : "worksheets.review.discard")}
+        onPress={goBack}
+      />
+      <Button
+        variant="primary"
+        icon="checkmark"
+        label={t("worksheets.review.save", { count: questionCount })}
+        isBusy={isSaving}
+        onPress={saveWorksheet}
+        style={styles.saveButton}
+      />
+    </Bar>
+  );
+  const details = (
+    <WorksheetDetails editor={editor} notices={notices} passageRowCount={hasTwoPanes ? 11 : 4} />
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <View style={styles.panes}>
+        {hasTwoPanes && <ScrollBody style={styles.detailsPane}>{details}</ScrollBody>}
+        <View style={styles.listPane}>
+          <QuestionList
+            ref={listRef}
+            editor={editor}
+            header={hasTwoPanes ? null : details}
+            canAddPage={!isStored && draft.source === "photo"}
+          />
+        </View>
+      </View>
+      <UnsavedChangesGuard hasChanges={(editor.isEdited || hasImportedText) && !isLeaving} />
+    </Screen>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    panes: { flex: 1, flexDirection: "row" },
+    detailsPane: { flexGrow: 0, width: 420, borderRightWidth: 1, borderColor: colors.hairline },
+    listPane: { flex: 1 },
+    saveButton: { flexGrow: 1, flexShrink: 1, maxWidth: 280 },
+  });
