@@ -24,7 +24,7 @@ const isWidelySpaced = (box) => box.width / box.text.length > box.height * MAX_L
 function splitAtSeparators(text) {
   if (text.length === 1) return [text];
   const markSeparator = (match, previous, next) =>
-    isInSequence(previous + next) ? `${previous}|` : match;
+    isInSequence(previous + next) && !isInSequence(`${previous}I`) ? `${previous}|` : match;
   return text
     .replace(/(.)[Il](?=(.))/g, markSeparator)
     .split(SEPARATOR_PATTERN)

@@ -8,6 +8,7 @@ import { getMedian, getQuantile } from "./statistics";
 const MAX_TILT_SLOPE = Math.tan((15 * Math.PI) / 180);
 // Distances within one label, as multiples of the text height.
 const WORD_GAP_RANGE = { min: 0.8, max: 1.7 };
+const MAX_WORD_HEIGHT = 2;
 const MAX_LINE_GAP = 0.8;
 const MAX_LINE_OFFSET = 0.6;
 const MAX_HEIGHT_BEFORE_LAST_LINE = 3;
@@ -87,6 +88,7 @@ export function joinLabelWords(boxes) {
   const areLetters = (first, second) => first.text.length === 1 && second.text.length === 1;
   const isNextWord = (label, box) =>
     !areLetters(label, box) &&
+    Math.max(label.height, box.height) < textHeight * MAX_WORD_HEIGHT &&
     Math.abs(label.y - box.y) < textHeight * MAX_LINE_OFFSET &&
     getGap(label, box, "x", "width") < maxWordGap;
   const isNextLine = (label, box) =>
