@@ -8,9 +8,10 @@ export function containsPoint({ left, top, width, height }, { x, y }) {
   return x >= left && x < left + width && y >= top && y < top + height;
 }
 
-function isSelectingPhase({ phase, key, startKeyId }, settings) {
+function isSelectingPhase({ phase, key, startKeyId, heldMs = 0 }, settings) {
   if (phase === "activate") return true;
-  if (settings.onTouch) return phase === "down";
+  if (heldMs < settings.holdMs) return false;
+  if (settings.onTouch) return phase === "down" || phase === "held";
   return phase === "up" && key.id === startKeyId;
 }
 
@@ -23,12 +24,14 @@ function isSameKey(key, lastAccepted) {
 /**
  * Decides whether an input event selects a key. Every input method goes through this function.
  * @param {object} event
- * @param {"down" | "up" | "activate"} event.phase "activate" is a selection without a touch.
+ * @param {"down" | "held" | "up" | "activate"} event.phase "held" is the end of the hold time, and
+ *   "activate" a selection by switch, keyboard or screen reader.
+ * @param {number} [event.heldMs] How long the finger has been on the key.
  * @param {{ id: string, rect?: Rect }} event.key The key under the touch.
  * @param {string} [event.startKeyId] For phase "up", the key on which the touch began.
  * @param {number} event.timestampMs
  * @param {{ keyId: ?string, timestampMs: number, point?: Point } | null} lastAccepted
- * @param {{ onTouch: boolean, tapGuardMs: number }} settings
+ * @param {{ onTouch: boolean, tapGuardMs: number, holdMs: number }} settings
  * @returns {"accepted" | "repeat" | "ignored"} "repeat" is a selection that Tap Guard drops.
  */
 export function decideKeyAcceptance(event, lastAccepted, settings) {

@@ -41,6 +41,16 @@ export function createEqualShares(count) {
   return Array.from({ length: count }, () => ({ weight: 1 }));
 }
 
+/** Returns `rect` grown by `margin` on every side. */
+export function expandRect({ left, top, width, height }, margin) {
+  return {
+    left: left - margin,
+    top: top - margin,
+    width: width + 2 * margin,
+    height: height + 2 * margin,
+  };
+}
+
 /** Returns the smallest rectangle that contains both arguments. */
 export function mergeRects(first, second) {
   const left = Math.min(first.left, second.left);

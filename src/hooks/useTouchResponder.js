@@ -1,27 +1,28 @@
 import { useMemo } from "react";
+import { Dimensions } from "react-native";
 
 import { createTouchTracker } from "@/store/touchTracker";
 
 import { useStores } from "./useApp";
 
-function createResponderProps({ keyInput, gate }) {
-  const tracker = createTouchTracker(keyInput);
-  const forEachTouch = ({ nativeEvent }, handleTouch) =>
-    nativeEvent.changedTouches.forEach((touch) => handleTouch(touch, nativeEvent.timestamp));
+function createResponderProps(stores) {
+  const tracker = createTouchTracker(stores, () => Dimensions.get("window").width);
+  const mapTouches = ({ nativeEvent }, handleTouch) =>
+    nativeEvent.changedTouches.map((touch) => handleTouch(touch, nativeEvent.timestamp));
 
   return {
     onStartShouldSetResponderCapture(event) {
-      gate.getState().recordActivity();
-      forEachTouch(event, tracker.observeTouch);
+      stores.gate.getState().recordActivity();
+      mapTouches(event, tracker.observeTouch);
       return false;
     },
     onStartShouldSetResponder: ({ nativeEvent }) =>
       nativeEvent.changedTouches.some(tracker.shouldHandleTouch),
-    onResponderStart: (event) => forEachTouch(event, tracker.startTouch),
+    onResponderStart: (event) => mapTouches(event, tracker.startTouch),
+    onResponderMove: (event) => mapTouches(event, tracker.moveTouch),
     onResponderEnd(event) {
-      // The key may have opened another screen, which must not receive this lift as a press.
-      event.preventDefault();
-      forEachTouch(event, tracker.endTouch);
+      // A screen that the key has opened must not receive this lift as a press.
+      if (mapTouches(event, tracker.endTouch).includes(true)) event.preventDefault();
     },
     onResponderTerminationRequest: () => false,
     onResponderTerminate: tracker.cancelTouches,

@@ -1,5 +1,7 @@
 import { createGateStore } from "./gate.store";
+import { connectKeyboard } from "./keyboardInput";
 import { createKeyInputStore } from "./keyInput.store";
+import { createScannerStore } from "./scanner.store";
 import { createSessionStore } from "./session.store";
 import { createStartupStore } from "./startup.store";
 import { createToastStore } from "./toast.store";
@@ -9,13 +11,17 @@ import { syncVoiceWithSession } from "./voiceConfiguration";
 export function createStores(services) {
   const toast = createToastStore();
   const session = createSessionStore(services, toast);
+  const keyInput = createKeyInputStore(services, session);
+  const scanner = createScannerStore(services, { session, keyInput, toast });
+  connectKeyboard(services, { session, keyInput, scanner });
   syncVoiceWithSession(services, session);
 
   return {
     toast,
     session,
     gate: createGateStore(services),
-    keyInput: createKeyInputStore(services, session),
+    keyInput,
+    scanner,
     startup: createStartupStore(services, { session, toast }),
   };
 }

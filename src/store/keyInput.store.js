@@ -5,22 +5,12 @@ import { decideKeyAcceptance } from "@/domain/keyAcceptance";
 // A key that is selected again while highlighted goes dark for this long, to show the repeat.
 const HIGHLIGHT_RESTART_MS = 70;
 
-/**
- * A control that a learner can select.
- * @typedef {object} KeyTarget
- * @property {string} id
- * @property {() => import("@/domain/keyAcceptance").Rect | undefined} getRect Window coordinates.
- * @property {() => void} onSelect
- *
- * The targets of one screen or sheet. Only the most recently activated scope receives input.
- * @typedef {object} KeyScope
- * @property {Map<string, KeyTarget>} targets
- * @property {boolean} capturesScreen Whether it takes the touches that miss its targets too.
- */
+/** @typedef {import("./keyScope").KeyTarget} KeyTarget */
 
 /** Applies `decideKeyAcceptance` to the events of every input method, and gives key feedback. */
 export function createKeyInputStore({ adapters, speech }, sessionStore) {
-  let lastAccepted = null;
+  // A switch press selects a key, so the two have separate Tap Guard intervals.
+  const lastAccepted = { key: null, switch: null };
   let highlightTimer;
 
   return createStore((set, get) => {
@@ -37,11 +27,21 @@ export function createKeyInputStore({ adapters, speech }, sessionStore) {
       highlightTimer = setTimeout(() => showHighlight(keyId, durationMs), HIGHLIGHT_RESTART_MS);
     }
 
+    function selectKey(target, settings) {
+      restartHighlight(target.id, settings.confirmMs);
+      target.onSelect();
+      if (settings.hapticFeedback) adapters.haptics.pulse();
+      if (settings.clickFeedback) speech.playClick();
+    }
+
     return {
-      /** @type {KeyScope[]} */
+      /** Only the most recently activated scope receives input. */
       scopes: [],
       highlightedKeyId: null,
+      heldKeyIds: [],
       droppedRepeatCount: 0,
+
+      setHeldKeyIds: (heldKeyIds) => set({ heldKeyIds }),
 
       /** Makes `scope` the one that receives input, until the returned function is called. */
       activateScope(scope) {
@@ -55,29 +55,30 @@ export function createKeyInputStore({ adapters, speech }, sessionStore) {
        * @param {KeyTarget} target
        * @param {object} event The parameter of `decideKeyAcceptance` without `key`, and with the
        *   `point` and target `rect` of a touch.
+       * @returns {string} The decision.
        */
       handleKeyEvent(target, { rect, point, ...event }) {
         const { settings } = sessionStore.getState();
         const keyEvent = { ...event, key: { id: target.id, rect } };
-        const decision = decideKeyAcceptance(keyEvent, lastAccepted, settings);
+        const source = target.isSwitch ? "switch" : "key";
+        const decision = decideKeyAcceptance(keyEvent, lastAccepted[source], settings);
         if (decision === "repeat") set({ droppedRepeatCount: get().droppedRepeatCount + 1 });
-        if (decision !== "accepted") return;
+        if (decision !== "accepted") return decision;
 
-        lastAccepted = { keyId: target.id, timestampMs: event.timestampMs, point };
-        restartHighlight(target.id, settings.confirmMs);
-        target.onSelect();
-        if (settings.hapticFeedback) adapters.haptics.pulse();
-        if (settings.clickFeedback) speech.playClick();
+        lastAccepted[source] = { keyId: target.id, timestampMs: event.timestampMs, point };
+        if (target.isSwitch) target.onSelect();
+        else selectKey(target, settings);
+        return decision;
       },
 
-      /** Selects `target` without a touch, as a screen reader does. */
+      /** Selects `target` without a touch, as a switch, keyboard or screen reader does. */
       activateTarget(target) {
         get().handleKeyEvent(target, { phase: "activate", timestampMs: performance.now() });
       },
 
       /** Lets Tap Guard drop the repeat of a touch on a button that opens a board beneath it. */
       recordButtonTouch(point, timestampMs) {
-        lastAccepted = { keyId: null, timestampMs, point };
+        lastAccepted.key = { keyId: null, timestampMs, point };
       },
     };
   });

@@ -1,55 +1,128 @@
 import { containsPoint } from "@/domain/keyAcceptance";
+import { expandRect } from "@/domain/rectangles";
+
+// During a hold, a tremor may carry the finger this far past the key's edge.
+const HOLD_TOLERANCE_PX = 8;
 
 function getPoint(touch) {
   return { x: touch.pageX, y: touch.pageY };
 }
 
-/** Follows each finger separately, and reports its touch-down and lift to the key input store. */
-export function createTouchTracker(keyInputStore) {
-  const keyInput = keyInputStore.getState();
-  const startsByTouchId = new Map();
+/**
+ * Follows each finger separately, and reports its touch-down, hold and lift to the key input store.
+ * @param {() => number} getWindowWidth
+ */
+export function createTouchTracker(stores, getWindowWidth) {
+  const keyInput = stores.keyInput.getState();
+  const getHoldMs = () => stores.session.getState().settings.holdMs;
+  const fingersById = new Map();
 
   // Targets are measured at the moment of the touch, so a rectangle is never out of date.
   function findHit(point) {
-    for (const target of keyInput.getActiveScope()?.targets.values() ?? []) {
-      const rect = target.getRect();
+    const { isScreenSwitchActive, getSwitchTarget } = stores.scanner.getState();
+    if (isScreenSwitchActive) {
+      return { target: getSwitchTarget({ isFirst: point.x < getWindowWidth() / 2 }) };
+    }
+    for (const target of keyInput.getActiveScope()?.listTargets() ?? []) {
+      const rect = !target.isScanOnly && target.getRect();
       if (rect && containsPoint(rect, point)) return { target, rect };
     }
     return null;
   }
 
-  function dispatchTouch(touch, event) {
-    const point = getPoint(touch);
-    const hit = findHit(point);
-    if (hit) keyInput.handleKeyEvent(hit.target, { ...event, point, rect: hit.rect });
-    return hit?.target.id;
+  function dispatchToKey(hit, finger, phase, timestampMs) {
+    const decision = keyInput.handleKeyEvent(hit.target, {
+      phase,
+      timestampMs,
+      heldMs: phase === "held" ? getHoldMs() : timestampMs - finger.enteredAtMs,
+      startKeyId: finger.hit.target.id,
+      point: finger.point,
+      rect: hit.rect,
+    });
+    if (decision !== "ignored") finger.hasSelected = true;
+  }
+
+  function publishHeldKeys() {
+    const heldFingers = [...fingersById.values()].filter(
+      (finger) => finger.hit && !finger.hasSelected,
+    );
+    keyInput.setHeldKeyIds(heldFingers.map((finger) => finger.hit.target.id));
+  }
+
+  function completeHold(finger) {
+    // The finger may be over a different screen or layout by now.
+    const { target } = finger.hit;
+    const isStillShown =
+      target.isSwitch || keyInput.getActiveScope()?.findTarget(target.id) === target;
+    if (isStillShown) dispatchToKey(finger.hit, finger, "held", finger.enteredAtMs + getHoldMs());
+    publishHeldKeys();
+  }
+
+  function enterKey(finger, timestampMs) {
+    clearTimeout(finger.holdTimer);
+    Object.assign(finger, { hit: findHit(finger.point), enteredAtMs: timestampMs });
+    if (finger.hit) dispatchToKey(finger.hit, finger, "down", timestampMs);
+    if (getHoldMs() === 0) return;
+    if (finger.hit) finger.holdTimer = setTimeout(() => completeHold(finger), getHoldMs());
+    publishHeldKeys();
+  }
+
+  function releaseFinger(fingerId) {
+    clearTimeout(fingersById.get(fingerId)?.holdTimer);
+    fingersById.delete(fingerId);
+    if (getHoldMs() > 0) publishHeldKeys();
+  }
+
+  function shouldHandleTouch(touch) {
+    return keyInput.getActiveScope()?.kind === "board" || findHit(getPoint(touch)) !== null;
   }
 
   return {
-    /** Tells whether the touch belongs to the keys and not to a scroll view or button. */
-    shouldHandleTouch(touch) {
-      return Boolean(keyInput.getActiveScope()?.capturesScreen || findHit(getPoint(touch)));
-    },
+    /** Tells whether the touch belongs to the keys and not to a scroll view. */
+    shouldHandleTouch,
 
     /** Observes a touch that a button or scroll view may handle. */
     observeTouch(touch, timestampMs) {
-      if (keyInput.getActiveScope()?.capturesScreen || findHit(getPoint(touch))) return;
-      keyInput.recordButtonTouch(getPoint(touch), timestampMs);
+      if (!shouldHandleTouch(touch)) keyInput.recordButtonTouch(getPoint(touch), timestampMs);
     },
 
     startTouch(touch, timestampMs) {
       // iOS reports fingers that land together once for each view under them.
-      if (startsByTouchId.get(touch.identifier)?.timestampMs === timestampMs) return;
-      const keyId = dispatchTouch(touch, { phase: "down", timestampMs });
-      startsByTouchId.set(touch.identifier, { keyId, timestampMs });
+      if (fingersById.get(touch.identifier)?.startedAtMs === timestampMs) return;
+      releaseFinger(touch.identifier);
+      const scope = keyInput.getActiveScope();
+      const finger = {
+        point: getPoint(touch),
+        startedAtMs: timestampMs,
+        scope,
+        hasSelected: false,
+      };
+      fingersById.set(touch.identifier, finger);
+      enterKey(finger, timestampMs);
     },
 
+    /** With a hold time, a finger that slides to another key starts its hold again there. */
+    moveTouch(touch, timestampMs) {
+      const finger = fingersById.get(touch.identifier);
+      if (getHoldMs() === 0 || !finger || finger.hasSelected || finger.hit?.target.isSwitch) return;
+      const point = getPoint(touch);
+      if (finger.hit && containsPoint(expandRect(finger.hit.rect, HOLD_TOLERANCE_PX), point))
+        return;
+      finger.point = point;
+      enterKey(finger, timestampMs);
+    },
+
+    /** @returns {boolean} Whether the touch may have opened another screen or sheet. */
     endTouch(touch, timestampMs) {
-      const startKeyId = startsByTouchId.get(touch.identifier)?.keyId;
-      startsByTouchId.delete(touch.identifier);
-      if (startKeyId) dispatchTouch(touch, { phase: "up", startKeyId, timestampMs });
+      const finger = fingersById.get(touch.identifier);
+      releaseFinger(touch.identifier);
+      if (!finger) return false;
+      const hasScopeChanged = finger.scope !== keyInput.getActiveScope();
+      const hit = finger.hit && !finger.hasSelected && !hasScopeChanged && findHit(getPoint(touch));
+      if (hit) dispatchToKey(hit, finger, "up", timestampMs);
+      return hasScopeChanged || (Boolean(hit) && finger.hasSelected);
     },
 
-    cancelTouches: () => startsByTouchId.clear(),
+    cancelTouches: () => [...fingersById.keys()].forEach(releaseFinger),
   };
 }

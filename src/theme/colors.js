@@ -44,6 +44,7 @@ export const LIGHT_COLORS = {
   acceptedKey: "#FFC940",
   acceptedKeyBorder: "#12202E",
   acceptedKeyText: "#12202E",
+  scanOutline: "#D1118F",
   accents: addStatusAccents(ACCENTS),
 };
 
@@ -66,6 +67,7 @@ export const HIGH_CONTRAST_COLORS = {
   acceptedKey: "#FFE14D",
   acceptedKeyBorder: "#FFFFFF",
   acceptedKeyText: "#000000",
+  scanOutline: "#FF7AD9",
   accents: addStatusAccents(HIGH_CONTRAST_ACCENTS),
 };
 

@@ -30,6 +30,10 @@ const sendTouchEnd = (event) => act(async () => getSurfaceProps().onResponderEnd
 
 export const touchDown = (key, fingerId = 0) => sendTouchStart(createTouchEvent(key, fingerId));
 
+export function touchMove(key, fingerId = 0) {
+  return act(async () => getSurfaceProps().onResponderMove(createTouchEvent(key, fingerId)));
+}
+
 export const touchUp = (key, fingerId = 0) => sendTouchEnd(createTouchEvent(key, fingerId));
 
 /** Touches and lifts without advancing the clock. */
@@ -57,3 +61,11 @@ export const getMessageText = () => collectText(screen.getByTestId("message-text
 
 /** Returns the texts that the fake system voice has spoken, oldest first. */
 export const listSpokenTexts = ({ speech }) => speech.utterances.map(({ text }) => text);
+
+/** Presses and releases a key of the fake hardware keyboard. */
+export function pressHardwareKey({ keyboard }, key) {
+  return act(async () => {
+    keyboard.emit({ key, phase: "down" });
+    keyboard.emit({ key, phase: "up" });
+  });
+}

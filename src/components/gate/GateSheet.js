@@ -34,7 +34,13 @@ export function GateSheet({ onSolve, onCancel }) {
 
   const cancelButton = <Button variant="plain" label={t("common.cancel")} onPress={onCancel} />;
   return (
-    <Sheet isTitleHidden title={t("gate.title")} onClose={onCancel} maxWidth={isShort ? 660 : 420}>
+    <Sheet
+      isTitleHidden
+      isForAdults
+      title={t("gate.title")}
+      onClose={onCancel}
+      maxWidth={isShort ? 660 : 420}
+    >
       <View style={[styles.content, isShort && styles.shortContent]}>
         <Column fills={isShort} style={styles.question}>
           <IconSquare icon="lock-closed" accent="settings" size={52} />

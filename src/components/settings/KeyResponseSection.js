@@ -14,6 +14,7 @@ export function KeyResponseSection() {
       <SectionCard title={t("settings.sections.keys")}>
         <ChoiceSetting name="onTouch" options={responseOptions} />
         <StepperSetting name="tapGuardMs" />
+        <StepperSetting name="holdMs" textKey="access.holdMs" />
         <StepperSetting name="confirmMs" />
       </SectionCard>
       <KeyTrial />

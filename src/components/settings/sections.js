@@ -1,3 +1,4 @@
+import { AccessSection } from "./AccessSection";
 import { KeyResponseSection } from "./KeyResponseSection";
 import { LookSection } from "./LookSection";
 import { PredictionSection } from "./PredictionSection";
@@ -10,6 +11,7 @@ import { ProfileSection } from "./ProfileSection";
 export const SETTINGS_SECTIONS = [
   { id: "profile", icon: "person-outline", Component: ProfileSection },
   { id: "keys", icon: "finger-print-outline", Component: KeyResponseSection },
+  { id: "access", icon: "radio-button-on-outline", Component: AccessSection },
   { id: "prediction", icon: "text-outline", Component: PredictionSection },
   { id: "look", icon: "contrast-outline", Component: LookSection },
 ];

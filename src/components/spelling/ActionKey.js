@@ -16,7 +16,7 @@ export function ActionKey({ icon, tone = "action", ...keyProps }) {
   const isSmall = rect.height < 76 || rect.width < 90;
   const iconSize = isSmall ? 20 : 28;
   return (
-    <Key tone={tone} {...keyProps}>
+    <Key tone={tone} scanGroup="actions" {...keyProps}>
       {(color) => (
         <>
           {icon === "space" ? (

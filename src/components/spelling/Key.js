@@ -5,6 +5,8 @@ import { useColors } from "@/hooks/useTheme";
 import { HIGH_CONTRAST_COLORS } from "@/theme/colors";
 import { RADII } from "@/theme/tokens";
 
+import { HoldFill } from "./HoldFill";
+
 function getRestingColors(colors, tone, accentName) {
   const accent = colors.accents[accentName];
   const action = { background: colors.actionKey, border: colors.controlBorder, text: colors.text };
@@ -39,9 +41,23 @@ function getKeyAppearance(colors, { tone, accent, isHighlighted, isHinted }) {
  * @param {(color: string) => import("react").ReactNode} props.children Renders the face.
  */
 export function Key(props) {
-  const { id, label, rect, tone = "letter", accent = "board", isHinted, onSelect } = props;
+  const {
+    id,
+    label,
+    rect,
+    tone = "letter",
+    accent = "board",
+    isHinted,
+    scanGroup,
+    onSelect,
+  } = props;
   const colors = useColors();
-  const { isHighlighted, viewProps } = useKeyTarget({ id, label, onSelect });
+  const { isHighlighted, isHeld, scanStyle, viewProps } = useKeyTarget({
+    id,
+    label,
+    scanGroup,
+    onSelect,
+  });
   const appearance = getKeyAppearance(colors, { tone, accent, isHighlighted, isHinted });
   const keyStyle = {
     backgroundColor: appearance.background,
@@ -50,7 +66,8 @@ export function Key(props) {
     borderRadius: Math.min(RADII.card, Math.min(rect.width, rect.height) / 4),
   };
   return (
-    <View {...viewProps} style={[styles.key, rect, keyStyle]}>
+    <View {...viewProps} style={[styles.key, rect, keyStyle, scanStyle]}>
+      {isHeld && <HoldFill />}
       {props.children(appearance.text)}
     </View>
   );

@@ -51,6 +51,7 @@ export const KeyGrid = memo(function KeyGrid(props) {
             key={`${cell.row}-${cell.col}`}
             {...describeCell(layout, cell)}
             rect={rect}
+            scanGroup="cells"
             isHinted={cell.label.toUpperCase() === hintCharacter?.toUpperCase()}
             onSelect={() => onSelectCell(cell)}
           >
@@ -64,6 +65,7 @@ export const KeyGrid = memo(function KeyGrid(props) {
           id={`page-${index + 1}`}
           label={t("board.keys.page", { letters: layout.pages[index].label })}
           rect={rect}
+          scanGroup="pages"
           tone={index === pageIndex ? "current" : "action"}
           isHinted={index === hintPageIndex && index !== pageIndex}
           onSelect={() => setPageIndex(index)}

@@ -55,7 +55,7 @@ export function PromptRow({ text, passage, color, children }) {
   const { topRow, isCompact } = useBoardGeometry();
   const [isOpen, setIsOpen] = useState(false);
   const [width, setWidth] = useState(topRow.width);
-  const { viewProps } = useKeyTarget({
+  const { viewProps, scanStyle } = useKeyTarget({
     id: "prompt",
     label: text,
     onSelect: () => setIsOpen(true),
@@ -72,7 +72,7 @@ export function PromptRow({ text, passage, color, children }) {
       <View
         {...viewProps}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={styles.prompt}
+        style={[styles.prompt, scanStyle]}
       >
         <AppText
           variant="title"

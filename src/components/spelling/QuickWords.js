@@ -27,6 +27,7 @@ export const QuickWords = memo(function QuickWords({ rects }) {
         label={label}
         rect={rect}
         tone="tinted"
+        scanGroup="quickWords"
         {...APPEARANCES[id]}
         onSelect={() => speech.speakQuickWord(label)}
       />

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useAppStore } from "@/hooks/useApp";
 import { useBoardGeometry } from "@/hooks/useBoardGeometry";
 import { useComposerActions } from "@/hooks/useComposerActions";
+import { useKeyboardCharacters } from "@/hooks/useKeyTarget";
 
 import { ActionKey } from "./ActionKey";
 import { EditKeys } from "./EditKeys";
@@ -31,6 +32,7 @@ export function SpellingBoard(props) {
   const geometry = useBoardGeometry();
   const learnerLayout = useAppStore("session", (session) => session.layout);
   const actions = useComposerActions(composer);
+  useKeyboardCharacters(actions.typeCell);
 
   return (
     <>

@@ -28,7 +28,7 @@ export function SpellingFrame({ isActive, header, footer, children }) {
   const { insets } = useScreenSize();
   useSpellingMode(isActive);
   return (
-    <KeyScope capturesScreen isActive={isActive}>
+    <KeyScope kind="board" isActive={isActive}>
       <View style={styles.screen}>
         {header}
         <View style={[styles.body, { marginLeft: insets.left, marginRight: insets.right }]}>

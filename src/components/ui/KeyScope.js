@@ -2,14 +2,15 @@ import { useLayoutEffect, useMemo } from "react";
 
 import { useStores } from "@/hooks/useApp";
 import { KeyScopeContext } from "@/hooks/useKeyTarget";
+import { createKeyScope } from "@/store/keyScope";
 
 /**
  * Groups the keys of a screen or sheet. While `isActive`, it suspends the scopes activated before.
- * With `capturesScreen` a touch anywhere is kept from scroll views, so a resting palm blocks no key.
+ * See `createKeyScope` for `kind`.
  */
-export function KeyScope({ isActive = true, capturesScreen = false, children }) {
+export function KeyScope({ kind = "adult", isActive = true, children }) {
   const { keyInput } = useStores();
-  const scope = useMemo(() => ({ targets: new Map(), capturesScreen }), [capturesScreen]);
+  const scope = useMemo(() => createKeyScope(kind), [kind]);
 
   useLayoutEffect(() => {
     if (isActive) return keyInput.getState().activateScope(scope);

@@ -1,6 +1,7 @@
 import { createContext, useContext } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 
+import { useAppStore } from "@/hooks/useApp";
 import { useScreenSize } from "@/hooks/useScreenSize";
 import { useStyles } from "@/hooks/useTheme";
 import { t } from "@/i18n";
@@ -24,6 +25,7 @@ const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"];
  * @param {Function} props.onClose
  * @param {import("react").ReactNode} [props.actions] Buttons below the content. Without them the
  *   sheet has a close button, and closes on a tap outside it.
+ * @param {boolean} [props.isForAdults] Stops switch scanning while it is open above a board.
  * @param {boolean} [props.scrolls] False when `children` is a list that scrolls by itself.
  */
 export function Sheet(props) {
@@ -32,7 +34,8 @@ export function Sheet(props) {
   const { insets } = useScreenSize();
   const isHidden = useContext(SheetsHiddenContext);
   const insetStyle = { marginTop: insets.top, marginBottom: insets.bottom };
-  const closesOutside = !actions && !isTitleHidden;
+  const isScreenSwitchActive = useAppStore("scanner", (scanner) => scanner.isScreenSwitchActive);
+  const closesOutside = !actions && !isTitleHidden && !isScreenSwitchActive;
 
   if (isHidden) return null;
   return (
@@ -44,7 +47,7 @@ export function Sheet(props) {
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
     >
-      <KeyScope>
+      <KeyScope kind={props.isForAdults ? "adult" : "sheet"}>
         <MaxFontScaleContext value={MAX_FONT_SCALE}>
           <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
             {closesOutside && (

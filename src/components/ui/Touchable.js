@@ -1,16 +1,28 @@
 import { Pressable, StyleSheet } from "react-native";
 
+import { useScanTarget } from "@/hooks/useKeyTarget";
+import { useSwitchAwarePress } from "@/hooks/useSwitchAwarePress";
 import { DISABLED_OPACITY, PRESSED_OPACITY } from "@/theme/tokens";
 
 /** The base of every control that is not a key: it has a role, a label and a pressed state. */
 export function Touchable({ label, role = "button", isDisabled, style, ...pressableProps }) {
+  const onSelect = pressableProps.onPress;
+  const { viewRef, scanStyle } = useScanTarget({ label, role, isDisabled, onSelect });
+  const pressProps = useSwitchAwarePress(pressableProps);
   return (
     <Pressable
+      ref={viewRef}
       role={role}
       aria-label={label}
       disabled={isDisabled}
       {...pressableProps}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      {...pressProps}
+      style={({ pressed }) => [
+        style,
+        scanStyle,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
     />
   );
 }
