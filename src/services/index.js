@@ -6,6 +6,7 @@ import { createPredictionService } from "./prediction.service";
 import { createScrapbookService } from "./scrapbook.service";
 import { createSpeechService } from "./speech.service";
 import { createSystemSheetService } from "./systemSheets.service";
+import { createTemporaryFileService } from "./temporaryFiles.service";
 import { createWebViewService } from "./webViews.service";
 import { createWorksheetImportService } from "./worksheetImport.service";
 import { createWorksheetService } from "./worksheets.service";
@@ -18,7 +19,12 @@ export function createServices(adapters) {
     systemSheets: createSystemSheetService(),
     webViews: createWebViewService(),
   };
-  const shared = { ...base, photos: createPhotoService(base), speech: createSpeechService(base) };
+  const shared = {
+    ...base,
+    photos: createPhotoService(base),
+    temporaryFiles: createTemporaryFileService(base),
+    speech: createSpeechService(base),
+  };
 
   return {
     ...shared,
