@@ -1,7 +1,7 @@
 /**
  * @typedef {object} Cell
  * @property {number} row
- * @property {number} col Fractional on a staggered row.
+ * @property {number} col
  * @property {string} label
  * @property {?string} [speakText]
  * @property {?string} [iconKey]
@@ -16,18 +16,16 @@
  * @property {{ label?: string, cells: Cell[] }[]} pages
  */
 
-/** Each character of `rowTexts` is one cell, and a space is a gap. A row shorter than `cols` is centered. */
-function createCells(rowTexts, cols) {
-  return rowTexts.flatMap((rowText, row) => {
-    const offset = (cols - rowText.length) / 2;
-    const cells = [...rowText].map((label, index) => ({ row, col: offset + index, label }));
-    return cells.filter((cell) => cell.label !== " ");
-  });
+/** Each character of `rowTexts` is one cell. */
+function createCells(rowTexts) {
+  return rowTexts.flatMap((rowText, row) =>
+    [...rowText].map((label, col) => ({ row, col, label })),
+  );
 }
 
 function createSinglePageLayout(kind, rowTexts) {
   const cols = Math.max(...rowTexts.map((rowText) => rowText.length));
-  const pages = [{ cells: createCells(rowTexts, cols) }];
+  const pages = [{ cells: createCells(rowTexts) }];
   return { id: kind, kind, rows: rowTexts.length, cols, pages };
 }
 
@@ -39,13 +37,18 @@ export const BUILT_IN_LAYOUTS = {
     rows: 3,
     cols: 3,
     pages: [
-      { label: "A–I", cells: createCells(["ABC", "DEF", "GHI"], 3) },
-      { label: "J–R", cells: createCells(["JKL", "MNO", "PQR"], 3) },
-      { label: "S–Z", cells: createCells(["STU", "VWX", "YZ."], 3) },
+      { label: "A–I", cells: createCells(["ABC", "DEF", "GHI"]) },
+      { label: "J–R", cells: createCells(["JKL", "MNO", "PQR"]) },
+      { label: "S–Z", cells: createCells(["STU", "VWX", "YZ."]) },
     ],
   },
-  qwerty: createSinglePageLayout("qwerty", ["QWERTYUIOP", "ASDFGHJKL", "ZXCVBNM", ",.?!'"]),
-  numbers: createSinglePageLayout("numbers", ["123+-=", "456×÷/", "789<>%", ".0,:$ "]),
+  qwerty: createSinglePageLayout("qwerty", [
+    "1234567890",
+    "QWERTYUIOP",
+    "ASDFGHJKL'",
+    "ZXCVBNM,.?",
+  ]),
+  numbers: createSinglePageLayout("numbers", ["123+-=", "456×÷/", "789<>%", ".0,:$"]),
 };
 
 /** The three keys with which an adult tries the key response settings. */

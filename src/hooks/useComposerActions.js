@@ -59,8 +59,8 @@ function createComposerActions(composer, speech, { session, toast }) {
     },
 
     clearOrUndo() {
-      const { text, clearOrUndo } = composer.getState();
-      const keyName = t(text === "" ? "board.keys.undo" : "board.keys.clear");
+      const { clearedText, clearOrUndo } = composer.getState();
+      const keyName = t(clearedText === "" ? "board.keys.clear" : "board.keys.undo");
       if (clearOrUndo() === "applied") speakKeyName(keyName);
     },
   };

@@ -35,9 +35,14 @@ export function createComposerStore({ text = "", clearedText = "", reviewEdit, o
       deleteLast: () => applyEdit(deleteLastCharacter(get().text)),
       replaceText: (nextText) => applyEdit(nextText),
 
+      /** Like Clear, this turns the Clear key into Undo. */
+      replaceTextWithUndo: (nextText) => applyEdit(nextText, get().text),
+
       clearOrUndo() {
         const current = get();
-        return current.text === "" ? applyEdit(current.clearedText) : applyEdit("", current.text);
+        return current.clearedText === ""
+          ? applyEdit("", current.text)
+          : applyEdit(current.clearedText);
       },
 
       /** Sets the text for a new question, without `reviewEdit` or `onChange`. */

@@ -76,6 +76,15 @@ test("an unfinished edit resumes", async () => {
   expect(getMessageText()).toBe("CATS");
 });
 
+test("Undo brings back an edit after Restore original", async () => {
+  await startWithEntries("CAT");
+  await pressControl("Edit");
+
+  await tapKeys("S", "restore", "clear");
+
+  expect(getMessageText()).toBe("CATS");
+});
+
 test("a learner cannot empty an entry", async () => {
   const { services, learner } = await startWithEntries("CAT");
   await pressControl("Edit");

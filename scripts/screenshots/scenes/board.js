@@ -3,7 +3,7 @@ import { getKey, spellText, tapKey } from "../../../test/e2e/support/touch";
 
 async function chooseLayout(page, name) {
   if (await getKey(page, "layout").isVisible()) await tapKey(page, "layout");
-  await page.getByRole("radio", { name }).click();
+  await page.getByRole("radio", { name }).tap();
 }
 
 const pressTab = (page, name) => page.getByRole("tab", { name }).click();

@@ -60,6 +60,12 @@ export function HoldTarget({ onHold, children, ...touchableProps }) {
     onHold();
   }
 
+  function endHold(event) {
+    // After a completed hold, the sum under the finger must not receive the lift as a press.
+    if (event.nativeEvent.pageX !== undefined && !isTouchPress.current) event.preventDefault();
+    setIsHolding(false);
+  }
+
   function handleShortPress() {
     if (isTouchPress.current) showToast(t("gate.holdHint"), { tone: "info" });
     else onHold();
@@ -75,7 +81,7 @@ export function HoldTarget({ onHold, children, ...touchableProps }) {
       onAccessibilityTap={completeHold}
       delayLongPress={GATE_HOLD_MS}
       onPressIn={startHold}
-      onPressOut={() => setIsHolding(false)}
+      onPressOut={endHold}
       onLongPress={completeHold}
       onPress={handleShortPress}
     >

@@ -14,7 +14,7 @@ import { useSpeakToggle } from "@/hooks/useSpeech";
 import { t } from "@/i18n";
 import { formatRelativeDay, formatTimeOfDay } from "@/i18n/dates";
 
-const PREVIEW_LENGTH = 140;
+const PREVIEW_LENGTH = 90;
 
 export function EntryCard({ entry, onOpen, onDelete }) {
   const router = useRouter();

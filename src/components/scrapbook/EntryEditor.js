@@ -55,7 +55,7 @@ export function EntryEditor({ entry }) {
       <KeyButton
         id="restore"
         label={t("scrapbook.restoreOriginal")}
-        onSelect={() => composer.getState().replaceText(entry.text)}
+        onSelect={() => composer.getState().replaceTextWithUndo(entry.text)}
       />
     </Bar>
   );
