@@ -54,6 +54,7 @@ const Slots = memo(function Slots({ composer, predictor, text }) {
         label={word}
         rect={rect}
         tone="tinted"
+        scanGroup="suggestions"
         onSelect={() => pickSuggestion(word)}
       >
         {(color) => (
