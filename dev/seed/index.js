@@ -1,10 +1,11 @@
 import { createServices } from "@/services";
 
+import { seedGrading } from "./grading";
 import { seedLearners } from "./learners";
 import { seedWorksheets } from "./worksheets";
 
 // Each seeder takes `(services, learnersByName)` and adds one feature's sample data.
-const DEMO_SEEDERS = [seedWorksheets];
+const DEMO_SEEDERS = [seedWorksheets, seedGrading];
 
 async function seedDemo(services) {
   const learnersByName = await seedLearners(services);

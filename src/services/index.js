@@ -1,5 +1,7 @@
 import { createDatabase } from "@/db/database";
 
+import { createAttemptService } from "./attempts.service";
+import { createGradingService } from "./grading.service";
 import { createLearnerService } from "./learners.service";
 import { createPhotoService } from "./photos.service";
 import { createPredictionService } from "./prediction.service";
@@ -28,6 +30,8 @@ export function createServices(adapters) {
 
   return {
     ...shared,
+    attempts: createAttemptService(shared),
+    grading: createGradingService(shared),
     learners: createLearnerService(shared),
     prediction: createPredictionService(shared),
     scrapbook: createScrapbookService(shared),

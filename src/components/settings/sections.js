@@ -1,4 +1,5 @@
 import { AccessSection } from "./AccessSection";
+import { GradingSection } from "./GradingSection";
 import { KeyResponseSection } from "./KeyResponseSection";
 import { LookSection } from "./LookSection";
 import { PredictionSection } from "./PredictionSection";
@@ -14,4 +15,5 @@ export const SETTINGS_SECTIONS = [
   { id: "access", icon: "radio-button-on-outline", Component: AccessSection },
   { id: "prediction", icon: "text-outline", Component: PredictionSection },
   { id: "look", icon: "contrast-outline", Component: LookSection },
+  { id: "grading", icon: "ribbon-outline", Component: GradingSection },
 ];

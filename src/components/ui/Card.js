@@ -5,7 +5,7 @@ import { RADII, SPACING } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
 import { Column, Row } from "./Flex";
-import { IconSquare } from "./Icon";
+import { Icon, IconSquare } from "./Icon";
 import { Touchable } from "./Touchable";
 
 /**
@@ -46,11 +46,17 @@ export function SectionCard({ title, description, trailing, children, style }) {
 }
 
 /** One figure with its name. Put several in a wrapping `Row`. */
-export function StatCard({ icon, accent, value, label }) {
+export function StatCard({ icon, accent, value, label, onPress }) {
   const styles = useStyles(createStyles);
   const { text } = useColors().accents[accent];
   return (
-    <Card accent={accent} isTinted style={styles.stat}>
+    <Card
+      accent={accent}
+      isTinted
+      label={`${value} ${label}`}
+      onPress={onPress}
+      style={styles.stat}
+    >
       <IconSquare icon={icon} accent={accent} />
       <Column fills gap={null}>
         <AppText variant="title" color={text}>
@@ -58,6 +64,7 @@ export function StatCard({ icon, accent, value, label }) {
         </AppText>
         <AppText variant="secondary">{label}</AppText>
       </Column>
+      {onPress && <Icon name="chevron-forward" size={20} color={text} />}
     </Card>
   );
 }

@@ -1,0 +1,50 @@
+import { getAttemptStatus } from "./scoring";
+
+export function filterByStatus(attempts, ...statuses) {
+  return attempts.filter((attempt) => statuses.includes(getAttemptStatus(attempt)));
+}
+
+function calculateAveragePercent(markedAttempts) {
+  if (markedAttempts.length === 0) return null;
+  const total = markedAttempts.reduce((sum, { scorePct }) => sum + scorePct, 0);
+  return Math.round(total / markedAttempts.length);
+}
+
+function groupByHistory(attempts) {
+  const attemptsByHistoryId = new Map();
+  for (const attempt of attempts) {
+    if (!attemptsByHistoryId.has(attempt.historyId)) attemptsByHistoryId.set(attempt.historyId, []);
+    attemptsByHistoryId.get(attempt.historyId).push(attempt);
+  }
+  return [...attemptsByHistoryId.values()];
+}
+
+function summarizeHistory(attempts) {
+  const [{ historyId, title, worksheetId }] = attempts;
+  const marked = filterByStatus(attempts, "marked");
+  const waiting = filterByStatus(attempts, "submitted");
+  return {
+    historyId,
+    title,
+    isWorksheetRemoved: worksheetId === null,
+    attemptCount: marked.length + waiting.length,
+    waitingCount: waiting.length,
+    shownAttempt: marked[0] ?? waiting[0] ?? attempts[0],
+  };
+}
+
+/**
+ * Summarizes one learner's graded attempts. Only marked attempts that are not voided have a score.
+ * @param {object[]} attempts Newest first.
+ * @returns {{ rows: object[], markedAttempts: object[], waitingCount: number, averagePercent: ?number }}
+ *   One row per worksheet, most recently used first. `markedAttempts` are oldest first.
+ */
+export function summarizeGradebook(attempts) {
+  const markedAttempts = filterByStatus(attempts, "marked").reverse();
+  return {
+    rows: groupByHistory(attempts).map(summarizeHistory),
+    markedAttempts,
+    waitingCount: filterByStatus(attempts, "submitted").length,
+    averagePercent: calculateAveragePercent(markedAttempts),
+  };
+}
