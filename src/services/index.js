@@ -5,10 +5,12 @@ import { createGradingService } from "./grading.service";
 import { createLearnerService } from "./learners.service";
 import { createPhotoService } from "./photos.service";
 import { createPredictionService } from "./prediction.service";
+import { createPronunciationService } from "./pronunciations.service";
 import { createScrapbookService } from "./scrapbook.service";
 import { createSpeechService } from "./speech.service";
 import { createSystemSheetService } from "./systemSheets.service";
 import { createTemporaryFileService } from "./temporaryFiles.service";
+import { createVoiceService } from "./voices.service";
 import { createWebViewService } from "./webViews.service";
 import { createWorksheetImportService } from "./worksheetImport.service";
 import { createWorksheetService } from "./worksheets.service";
@@ -34,7 +36,9 @@ export function createServices(adapters) {
     grading: createGradingService(shared),
     learners: createLearnerService(shared),
     prediction: createPredictionService(shared),
+    pronunciations: createPronunciationService(shared),
     scrapbook: createScrapbookService(shared),
+    voices: createVoiceService(shared),
     worksheetImport: createWorksheetImportService(shared),
     worksheets: createWorksheetService(shared),
   };

@@ -1,8 +1,10 @@
 import { getCharacterName } from "@/domain/speech/characterNames";
+import { compilePronunciations } from "@/domain/speech/pronunciations";
 import { prepareUtterances } from "@/domain/speech/utterances";
 import { parsePremiumVoiceId } from "@/domain/speech/voiceIds";
 
 import { createPremiumEngine } from "./speech/premiumEngine";
+import { createRequestArbiter } from "./speech/requestArbiter";
 import { createSpeechStatus } from "./speech/speechStatus";
 import { createSystemEngine } from "./speech/systemEngine";
 
@@ -15,7 +17,7 @@ import { createSystemEngine } from "./speech/systemEngine";
  * @returns {Promise<void>}
  */
 
-const DEFAULT_VOICE = { voiceId: "", rate: 1, pronunciations: [] };
+const DEFAULT_VOICE = { voiceId: "", rate: 1, applyPronunciations: (text) => text };
 
 // The user learns of a failure through the status; the log keeps its technical cause.
 function logError(error) {
@@ -28,18 +30,18 @@ function logError(error) {
  */
 export function createSpeechService({ adapters, webViews }) {
   const { getStatus, updateStatus, subscribe } = createSpeechStatus();
+  const { runRequest, abortRequest, isIdle } = createRequestArbiter(updateStatus);
   const systemEngine = createSystemEngine({ speech: adapters.speech, onError: logError });
   const premiumEngine = createPremiumEngine({ adapters, webViews, onError: logError });
   let voice = DEFAULT_VOICE;
-  let activeRequest = null;
   let clickPlayer = null;
 
   const getEngine = (voiceId) => (parsePremiumVoiceId(voiceId) ? premiumEngine : systemEngine);
   const loadSelectedVoice = () => premiumEngine.selectVoice(voice.voiceId).catch(logError);
 
   async function speakWithFallback(text, signal) {
-    const { voiceId, rate, pronunciations } = voice;
-    const remaining = prepareUtterances(text, pronunciations);
+    const { voiceId, rate } = voice;
+    const remaining = prepareUtterances(text);
     const speakRemaining = (speakerId) =>
       getEngine(speakerId).speakUtterances([...remaining], {
         voiceId: speakerId,
@@ -59,40 +61,22 @@ export function createSpeechService({ adapters, webViews }) {
     }
   }
 
-  /** Makes `speak` the only active request, and resolves to its result. */
-  async function runRequest({ isFeedback = false, messageId = null }, speak) {
-    activeRequest?.controller.abort();
-    const request = { isFeedback, controller: new AbortController() };
-    activeRequest = request;
-    updateStatus({ speakingMessageId: messageId });
-    try {
-      return await speak(request.controller.signal);
-    } finally {
-      if (activeRequest === request) {
-        activeRequest = null;
-        updateStatus({ speakingMessageId: null });
-      }
-    }
-  }
-
-  function speakText(text, requestOptions) {
+  function speakText(text, { isVerbatim = false, ...requestOptions } = {}) {
     return runRequest(requestOptions, (signal) =>
-      speakWithFallback(text, signal).catch((error) => {
-        logError(error);
-        if (!signal.aborted) updateStatus({ hasFailed: true });
-      }),
+      speakWithFallback(isVerbatim ? text : voice.applyPronunciations(text), signal).catch(
+        (error) => {
+          logError(error);
+          if (!signal.aborted) updateStatus({ hasFailed: true });
+        },
+      ),
     );
-  }
-
-  function speakFeedback(text) {
-    if (!activeRequest || activeRequest.isFeedback) speakText(text, { isFeedback: true });
   }
 
   async function speakSample(text, voiceId, signal) {
     try {
       if (parsePremiumVoiceId(voiceId)) await premiumEngine.waitUntilReady(voiceId);
       if (signal.aborted) return true;
-      const utterances = prepareUtterances(text, voice.pronunciations);
+      const utterances = prepareUtterances(voice.applyPronunciations(text));
       await getEngine(voiceId).speakUtterances(utterances, { voiceId, rate: voice.rate, signal });
       return true;
     } catch (error) {
@@ -125,27 +109,32 @@ export function createSpeechService({ adapters, webViews }) {
      */
     configureVoice({ voiceId = "", rate = 1, pronunciations = [] }) {
       if (voiceId !== voice.voiceId) updateStatus({ isUsingFallback: false });
-      voice = { voiceId, rate, pronunciations };
+      voice = { voiceId, rate, applyPronunciations: compilePronunciations(pronunciations) };
       loadSelectedVoice();
     },
 
-    /** Replaces whatever is speaking. Resolves when the message ends or is stopped. */
-    speakMessage(text, { messageId = "message" } = {}) {
-      return speakText(text, { messageId });
+    /**
+     * Replaces whatever is speaking. Resolves when the message ends or is stopped. `isVerbatim`
+     * skips the pronunciation list.
+     */
+    speakMessage(text, { messageId = "message", isVerbatim } = {}) {
+      return speakText(text, { messageId, isVerbatim });
     },
 
     /** Speaks at once, interrupting anything. */
     speakQuickWord(text) {
-      speakText(text, {});
+      speakText(text);
     },
 
     /** Speaks a letter, digit or symbol by name, under the rules of `speakFeedback`. */
     speakCharacter(character) {
-      speakFeedback(getCharacterName(character));
+      speakText(character.trim() || getCharacterName(character), { isFeedback: true });
     },
 
     /** Replaces earlier feedback, and is dropped while a message or quick word is speaking. */
-    speakFeedback,
+    speakFeedback(text) {
+      speakText(text, { isFeedback: true });
+    },
 
     /**
      * Speaks `text` in any voice without selecting it, and with no fallback.
@@ -155,7 +144,7 @@ export function createSpeechService({ adapters, webViews }) {
       const wasSpoken = await runRequest({ messageId }, (signal) =>
         speakSample(text, voiceId, signal),
       );
-      if (!activeRequest) loadSelectedVoice();
+      if (isIdle()) loadSelectedVoice();
       return wasSpoken;
     },
 
@@ -175,11 +164,7 @@ export function createSpeechService({ adapters, webViews }) {
       });
     },
 
-    stopSpeech() {
-      activeRequest?.controller.abort();
-      activeRequest = null;
-      updateStatus({ speakingMessageId: null });
-    },
+    stopSpeech: abortRequest,
 
     playClick() {
       playClickSound().catch(logError);

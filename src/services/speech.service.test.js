@@ -99,6 +99,8 @@ describe("key feedback", () => {
     ["B", "bee"],
     ["7", "7"],
     ["?", "question mark"],
+    ["÷", "divided by"],
+    [" ", "space"],
   ])("speaks %s by name", async (character, expected) => {
     const { service, listSpokenTexts } = await startSpeech();
 
@@ -106,6 +108,22 @@ describe("key feedback", () => {
     await flushPromises();
 
     expect(listSpokenTexts()).toEqual([expected]);
+  });
+
+  it("applies an entry for a letter, but not one that is spelled like a letter's name", async () => {
+    const { service, listSpokenTexts } = await startSpeech();
+    const pronunciations = [
+      { word: "Z", spokenAs: "zed" },
+      { word: "Jay", spokenAs: "jai" },
+    ];
+    service.configureVoice({ pronunciations });
+
+    for (const letter of "ZJ") {
+      service.speakCharacter(letter);
+      await flushPromises();
+    }
+
+    expect(listSpokenTexts()).toEqual(["zed", "jay"]);
   });
 
   it.each(["speakMessage", "speakQuickWord"])("does not interrupt %s", async (method) => {

@@ -1,9 +1,14 @@
+import * as learnerRepository from "@/db/learners.repository";
+import * as voiceRepository from "@/db/voices.repository";
+import { sortSystemVoices } from "@/domain/speech/systemVoices";
+import { formatPremiumVoiceId } from "@/domain/speech/voiceIds";
+
 import { createVoiceDownloader } from "./voices/voiceDownloader";
 import { readVoiceFile } from "./voices/voiceFileReader";
 import { createVoiceInstaller } from "./voices/voiceInstaller";
 
 /** Lists, downloads and removes the device's voices, which all learners share. */
-export function createVoiceService({ adapters, speech }) {
+export function createVoiceService({ adapters, database, speech, systemSheets }) {
   const { files, feedClient, personalVoice } = adapters;
   const downloader = createVoiceDownloader({ files, feedClient });
   const installer = createVoiceInstaller(files);
@@ -26,9 +31,37 @@ export function createVoiceService({ adapters, speech }) {
       await installer.removeUnusedFiles();
     },
 
-    listInstalledVoices: installer.listInstalledVoices,
+    /**
+     * Resolves to the installed voices and those that the feed last listed, by name.
+     * @returns {Promise<(import("./feed/feedClient").FeedVoice & { state: string })[]>} `state` is
+     *   "installed" or "available".
+     */
+    async listPremiumVoices() {
+      const installedVoices = await installer.listInstalledVoices();
+      const feedVoices = await voiceRepository.listVoices(database);
+      const voicesById = new Map([
+        ...feedVoices.map((voice) => [voice.id, { ...voice, state: "available" }]),
+        ...installedVoices.map((voice) => [voice.id, { ...voice, state: "installed" }]),
+      ]);
+      return [...voicesById.values()].sort((first, second) =>
+        first.name.localeCompare(second.name),
+      );
+    },
 
-    listFeedVoices: () => feedClient.listVoices(),
+    /** Stores the feed's list of voices. Rejects, and keeps the stored list, if it is unreachable. */
+    async refreshPremiumVoices() {
+      const feedVoices = await feedClient.listVoices();
+      await database.transaction((transaction) =>
+        voiceRepository.replaceVoices(transaction, feedVoices),
+      );
+    },
+
+    /** Resolves to the names of the learners who have chosen a premium voice. */
+    async listLearnerNames(premiumId) {
+      const learners = await learnerRepository.listLearners(database);
+      const voiceId = formatPremiumVoiceId(premiumId);
+      return learners.filter((learner) => learner.voiceId === voiceId).map(({ name }) => name);
+    },
 
     /** Resolves to the offline system voices, the Personal Voices, and the permission for those. */
     async listDeviceVoices() {
@@ -38,13 +71,14 @@ export function createVoiceService({ adapters, speech }) {
         personalVoice.listVoiceIds(),
       ]);
       return {
-        systemVoices: voices.filter(({ id }) => !personalVoiceIds.includes(id)),
+        systemVoices: sortSystemVoices(voices.filter(({ id }) => !personalVoiceIds.includes(id))),
         personalVoices: voices.filter(({ id }) => personalVoiceIds.includes(id)),
         personalVoiceStatus,
       };
     },
 
-    requestPersonalVoicePermission: () => personalVoice.requestPermission(),
+    requestPersonalVoicePermission: () =>
+      systemSheets.present(() => personalVoice.requestPermission()),
 
     /**
      * Downloads, verifies and installs a voice. After a failure or an abort no file of it remains;

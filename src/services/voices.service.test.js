@@ -1,4 +1,3 @@
-import { createFakeAdapters } from "../../test/fakes";
 import { createFakeFeedClient } from "../../test/fakes/feedClient";
 import {
   buildVoiceEntries,
@@ -6,16 +5,16 @@ import {
   installFakeVoice,
   publishFakeVoice,
 } from "../../test/fakes/voices";
-import { createSpeechService } from "./speech.service";
-import { createVoiceService } from "./voices.service";
+import { createTestDevice } from "../../test/support/device";
 import { FREE_SPACE_MARGIN_BYTES, IDLE_TIMEOUT_MS } from "./voices/voiceDownloader";
 
 const CLARA_URL = "https://feed.test/voices/clara/file";
 
 async function createVoicesFixture({ manifestFields, fileBytes } = {}) {
-  const adapters = createFakeAdapters({ feedClient: createFakeFeedClient({ voices: [] }) });
+  const feedClient = createFakeFeedClient({ voices: [] });
+  const { adapters, services } = createTestDevice({ feedClient });
   const feedVoice = await publishFakeVoice(adapters, manifestFields, fileBytes);
-  const service = createVoiceService({ adapters, speech: createSpeechService({ adapters }) });
+  const service = services.voices;
   const listStoredUris = () =>
     [...adapters.files.bytesByUri.keys()].filter((uri) => !uri.startsWith("file:///assets/"));
   return { ...adapters, adapters, service, feedVoice, listStoredUris };
@@ -37,7 +36,7 @@ describe("downloadVoice", () => {
 
     await service.downloadVoice(feedVoice, { onProgress });
 
-    expect(await service.listInstalledVoices()).toMatchObject([feedVoice]);
+    expect(await service.listPremiumVoices()).toMatchObject([feedVoice]);
     expect(onProgress).toHaveBeenLastCalledWith(1);
     expect(await files.listNames("file:///cache")).toEqual([]);
   });
@@ -48,7 +47,7 @@ describe("downloadVoice", () => {
 
     await fixture.service.downloadVoice(fixture.feedVoice);
 
-    expect(await fixture.service.listInstalledVoices()).toMatchObject([{ speaker: "kal16" }]);
+    expect(await fixture.service.listPremiumVoices()).toMatchObject([{ speaker: "kal16" }]);
   });
 
   it("writes no entry that is outside the format", async () => {
@@ -66,7 +65,7 @@ describe("downloadVoice", () => {
 
     await Promise.all([service.downloadVoice(feedVoice), service.downloadVoice(secondVoice)]);
 
-    expect(await service.listInstalledVoices()).toHaveLength(2);
+    expect(await service.listPremiumVoices()).toHaveLength(2);
   });
 
   it("starts when exactly the size plus 50 MB is free", async () => {
@@ -75,7 +74,7 @@ describe("downloadVoice", () => {
 
     await service.downloadVoice(feedVoice);
 
-    expect(await service.listInstalledVoices()).toHaveLength(1);
+    expect(await service.listPremiumVoices()).toHaveLength(1);
   });
 
   it("refuses before any request when one byte less is free", async () => {
@@ -172,6 +171,28 @@ describe("downloadVoice", () => {
     await service.downloadVoice(feedVoice, { onProgress, signal: controller.signal });
 
     expect(listStoredUris()).toEqual([]);
+  });
+});
+
+describe("listPremiumVoices", () => {
+  it("keeps the feed's last list when the feed is unreachable", async () => {
+    const { service, feedVoice, feedClient } = await createVoicesFixture();
+    await service.refreshPremiumVoices();
+    feedClient.setMode("serverError");
+
+    await expect(service.refreshPremiumVoices()).rejects.toThrow("500");
+
+    expect(await service.listPremiumVoices()).toEqual([{ ...feedVoice, state: "available" }]);
+  });
+
+  it("keeps an installed voice that the feed no longer lists", async () => {
+    const { service, feedVoice, feedClient } = await createVoicesFixture();
+    await service.downloadVoice(feedVoice);
+    feedClient.voices = [];
+
+    await service.refreshPremiumVoices();
+
+    expect(await service.listPremiumVoices()).toMatchObject([{ id: "clara", state: "installed" }]);
   });
 });
 

@@ -1,11 +1,13 @@
 import { createGateStore } from "./gate.store";
 import { connectKeyboard } from "./keyboardInput";
 import { createKeyInputStore } from "./keyInput.store";
+import { createPronunciationStore } from "./pronunciations.store";
 import { createScannerStore } from "./scanner.store";
 import { createSessionStore } from "./session.store";
 import { createStartupStore } from "./startup.store";
 import { createToastStore } from "./toast.store";
 import { syncVoiceWithSession } from "./voiceConfiguration";
+import { createVoiceStore } from "./voices.store";
 
 /** Creates the stores of one app instance. */
 export function createStores(services) {
@@ -14,11 +16,14 @@ export function createStores(services) {
   const keyInput = createKeyInputStore(services, session);
   const scanner = createScannerStore(services, { session, keyInput, toast });
   connectKeyboard(services, { session, keyInput, scanner });
-  syncVoiceWithSession(services, session);
+  const pronunciations = createPronunciationStore(services, session);
+  syncVoiceWithSession(services, session, pronunciations);
 
   return {
     toast,
     session,
+    pronunciations,
+    voices: createVoiceStore(services),
     gate: createGateStore(services),
     keyInput,
     scanner,

@@ -11,6 +11,7 @@ export function createStartupStore(services, { session, toast }) {
     /** Safe to call again after a failure. */
     async startApp() {
       speech.start();
+      services.voices.removeLeftoverFiles().catch(toast.getState().showError);
       try {
         await database.waitUntilReady();
         const learnerId = await learners.getActiveLearnerId();

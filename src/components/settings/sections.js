@@ -1,3 +1,5 @@
+import { VoiceSection } from "@/components/voices/VoiceSection";
+
 import { AccessSection } from "./AccessSection";
 import { GradingSection } from "./GradingSection";
 import { KeyResponseSection } from "./KeyResponseSection";
@@ -15,5 +17,6 @@ export const SETTINGS_SECTIONS = [
   { id: "access", icon: "radio-button-on-outline", Component: AccessSection },
   { id: "prediction", icon: "text-outline", Component: PredictionSection },
   { id: "look", icon: "contrast-outline", Component: LookSection },
+  { id: "voice", icon: "volume-high-outline", Component: VoiceSection },
   { id: "grading", icon: "ribbon-outline", Component: GradingSection },
 ];

@@ -1,18 +1,27 @@
+import { normalizeForSearch } from "../text";
+
 const COMBINING_MARK = "[\\u0300-\\u036f]";
 const WORD_CHARACTER = "[a-z0-9\\u0300-\\u036f]";
 
+export const PRONUNCIATION_LIMITS = { maxWordLength: 60, maxSpokenLength: 120, maxEntryCount: 500 };
+
 /**
- * Returns `text` in lowercase, without accents, with straight apostrophes and single spaces.
- * @param {string} text
+ * @param {{ word: string, spokenAs: string }} entry With trimmed fields.
+ * @param {{ word: string }[]} otherEntries The learner's other entries.
+ * @returns {{ field: "word" | "spokenAs", code: string } | null}
  */
-export function foldText(text) {
-  return text
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(new RegExp(COMBINING_MARK, "g"), "")
-    .replace(/[‘’]/g, "'")
-    .replace(/\s+/g, " ")
-    .trim();
+export function findPronunciationProblem({ word, spokenAs }, otherEntries) {
+  const { maxWordLength, maxSpokenLength, maxEntryCount } = PRONUNCIATION_LIMITS;
+  const normalizedWord = normalizeForSearch(word);
+  if (normalizedWord === "") return { field: "word", code: "wordMissing" };
+  if ([...word].length > maxWordLength) return { field: "word", code: "wordTooLong" };
+  if (otherEntries.some((other) => normalizeForSearch(other.word) === normalizedWord)) {
+    return { field: "word", code: "wordTaken" };
+  }
+  if (otherEntries.length >= maxEntryCount) return { field: "word", code: "listFull" };
+  if (spokenAs === "") return { field: "spokenAs", code: "spokenMissing" };
+  if ([...spokenAs].length > maxSpokenLength) return { field: "spokenAs", code: "spokenTooLong" };
+  return null;
 }
 
 function buildCharacterPattern(character) {
@@ -22,17 +31,17 @@ function buildCharacterPattern(character) {
 }
 
 /**
- * Replaces each listed word or phrase, ignoring case and accents. The longest entry wins, and a
- * replacement is not replaced again.
- * @param {string} text
+ * Returns a function that replaces each listed word or phrase, ignoring case and accents. The
+ * longest entry wins, and a replacement is not replaced again.
  * @param {{ word: string, spokenAs: string }[]} pronunciations
+ * @returns {(text: string) => string}
  */
-export function applyPronunciations(text, pronunciations) {
+export function compilePronunciations(pronunciations) {
   const spokenAsByWord = new Map(
-    pronunciations.map(({ word, spokenAs }) => [foldText(word), spokenAs]),
+    pronunciations.map(({ word, spokenAs }) => [normalizeForSearch(word), spokenAs]),
   );
   spokenAsByWord.delete("");
-  if (spokenAsByWord.size === 0) return text;
+  if (spokenAsByWord.size === 0) return (text) => text;
 
   const alternatives = [...spokenAsByWord.keys()]
     .sort((first, second) => second.length - first.length)
@@ -43,8 +52,9 @@ export function applyPronunciations(text, pronunciations) {
     `(?<!${WORD_CHARACTER}['’]?)(?:${alternatives})(?!${WORD_CHARACTER})(?!['’]t\\b)`,
     "gi",
   );
-  return text
-    .normalize("NFD")
-    .replace(wordPattern, (match) => spokenAsByWord.get(foldText(match)) ?? match)
-    .normalize("NFC");
+  return (text) =>
+    text
+      .normalize("NFD")
+      .replace(wordPattern, (match) => spokenAsByWord.get(normalizeForSearch(match)) ?? match)
+      .normalize("NFC");
 }

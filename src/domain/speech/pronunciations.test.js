@@ -1,4 +1,4 @@
-import { applyPronunciations } from "./pronunciations";
+import { compilePronunciations } from "./pronunciations";
 
 const PRONUNCIATIONS = [
   { word: "José", spokenAs: "ho zay" },
@@ -9,7 +9,7 @@ const PRONUNCIATIONS = [
   { word: "C++", spokenAs: "$& see" },
 ];
 
-describe("applyPronunciations", () => {
+describe("compilePronunciations", () => {
   it.each([
     ["ignores case and accents", "JOSE and josé", "ho zay and ho zay"],
     ["matches whole words only", "BANANA ANAÏS", "BANANA ANAÏS"],
@@ -20,6 +20,6 @@ describe("applyPronunciations", () => {
     ["treats curly and straight apostrophes alike", "O'NEIL", "oh neel"],
     ["treats regular expression syntax as text", "C++", "$& see"],
   ])("%s", (_name, text, expected) => {
-    expect(applyPronunciations(text, PRONUNCIATIONS)).toBe(expected);
+    expect(compilePronunciations(PRONUNCIATIONS)(text)).toBe(expected);
   });
 });

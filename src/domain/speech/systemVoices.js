@@ -1,9 +1,10 @@
 /** @typedef {{ id: string, name: string, locale: string, requiresNetwork: boolean }} SystemVoice */
 
+const isEnglish = (locale) => /^en([-_]|$)/i.test(locale);
+
 function scoreVoice({ id, locale }) {
-  const isEnglish = /^en\b/i.test(locale.replace("_", "-"));
   const isUsEnglish = /^en[-_]us/i.test(locale);
-  return 4 * Number(isEnglish) + 2 * Number(id.endsWith("-local")) + Number(isUsEnglish);
+  return 4 * Number(isEnglish(locale)) + 2 * Number(id.endsWith("-local")) + Number(isUsEnglish);
 }
 
 /**
@@ -18,4 +19,17 @@ export function selectDefaultVoiceId(voices) {
     .filter((voice) => !voice.requiresNetwork)
     .sort((first, second) => scoreVoice(second) - scoreVoice(first));
   return bestVoice?.id ?? null;
+}
+
+/**
+ * Sorts voices for display: US English, other English, then other languages, each by name.
+ * @param {SystemVoice[]} voices
+ */
+export function sortSystemVoices(voices) {
+  return [...voices].sort(
+    (first, second) =>
+      scoreVoice(second) - scoreVoice(first) ||
+      first.locale.localeCompare(second.locale) ||
+      first.name.localeCompare(second.name),
+  );
 }

@@ -1,5 +1,4 @@
 import { getCharacterName } from "./characterNames";
-import { applyPronunciations } from "./pronunciations";
 
 /** Keeps synthesis quick to start, and is far below Android's input limit of 4,000 characters. */
 export const MAX_UTTERANCE_LENGTH = 120;
@@ -59,11 +58,10 @@ function splitIntoSentences(text) {
  * Converts typed text to the utterances that a speech engine receives, one for each sentence.
  * They are lowercase, because engines read capitals as abbreviations ("US").
  * @param {string} text
- * @param {{ word: string, spokenAs: string }[]} [pronunciations]
  * @returns {string[]} Non-empty strings of at most MAX_UTTERANCE_LENGTH characters.
  */
-export function prepareUtterances(text, pronunciations = []) {
-  const lowercaseText = applyPronunciations(text, pronunciations)
+export function prepareUtterances(text) {
+  const lowercaseText = text
     .toLowerCase()
     .replace(/[‘’]/g, "'")
     .replace(/[^\S\n]+/g, " ");
