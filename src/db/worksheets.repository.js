@@ -53,10 +53,6 @@ export async function updateWorksheet(executor, worksheetId, { questions, ...cha
   await executor.run('DELETE FROM questions WHERE worksheetId = ? AND "order" < 0', [worksheetId]);
 }
 
-/** Submitted attempts stay. An unfinished one could never be resumed, so it is deleted. */
-export async function deleteWorksheet(executor, worksheetId) {
-  await executor.run("DELETE FROM attempts WHERE worksheetId = ? AND state = 'in_progress'", [
-    worksheetId,
-  ]);
-  await executor.run("DELETE FROM worksheets WHERE id = ?", [worksheetId]);
+export function deleteWorksheet(executor, worksheetId) {
+  return executor.run("DELETE FROM worksheets WHERE id = ?", [worksheetId]);
 }

@@ -85,10 +85,7 @@ export function createWorksheetService({ adapters, database }) {
         }
       }),
 
-    /** Removes a worksheet and its unfinished attempt. Submitted attempts and scores stay. */
-    removeWorksheet: (worksheetId) =>
-      database.transaction((transaction) =>
-        worksheetRepository.deleteWorksheet(transaction, worksheetId),
-      ),
+    /** Removes a worksheet. Its attempts and their scores stay. */
+    removeWorksheet: (worksheetId) => worksheetRepository.deleteWorksheet(database, worksheetId),
   };
 }

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Flex";
 import { TextField } from "@/components/ui/TextField";
-import { findUntypeableCharacter } from "@/domain/worksheets/draftRules";
+import { findAnswerProblem } from "@/domain/answerCheck";
 import { t } from "@/i18n";
 import { SPACING, TYPOGRAPHY } from "@/theme/tokens";
 
@@ -30,7 +30,7 @@ export const QuestionCard = memo(function QuestionCard(props) {
   const { onChange, onOpenMenu, onBlur } = props;
   const number = index + 1;
   const label = t("worksheets.review.question", { number });
-  const character = isPractice && findUntypeableCharacter(question.expected);
+  const character = isPractice && findAnswerProblem(question.expected)?.character;
 
   return (
     <Card style={styles.card}>

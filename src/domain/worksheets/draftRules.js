@@ -1,6 +1,3 @@
-import { isTypeable } from "../layouts";
-import { removeAccents } from "../text";
-
 export const MAX_QUESTION_COUNT = 200;
 export const MAX_TITLE_LENGTH = 100;
 export const MAX_PASSAGE_LENGTH = 100_000;
@@ -57,10 +54,4 @@ export function findDraftProblems(draft) {
     }
   });
   return [...problems, ...findLimitProblems(draft)];
-}
-
-/** Returns the first letter or digit of `answer` that no built-in board has, if there is one. */
-export function findUntypeableCharacter(answer) {
-  const characters = removeAccents(answer).match(/[\p{L}\p{N}]/gu) ?? [];
-  return characters.find((character) => !isTypeable(character));
 }

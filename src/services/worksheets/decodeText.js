@@ -1,10 +1,11 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import isUtf8 from "isutf8";
+
 /**
- * Decodes a text file in whichever encoding it was saved.
+ * Decodes a file saved as UTF-8, UTF-16 with a byte order mark, or Windows-1252. A statistical
+ * detector is not used: it reads English UTF-8 with only a few accents as Windows-1252.
  * @param {Uint8Array} bytes
  */
 export function decodeText(bytes) {
-  // Required on first use, because the two libraries hold 0.5 MB of tables.
-  const { legacyHookDecode } = require("@exodus/bytes/encoding.js");
-  const chardet = require("chardet");
-  return legacyHookDecode(bytes, chardet.detect(bytes));
+  return legacyHookDecode(bytes, isUtf8(bytes) ? "utf-8" : "windows-1252");
 }
