@@ -1,10 +1,8 @@
 import fs from "node:fs";
 import path from "node:path";
 
-import { legacyHookDecode } from "@exodus/bytes/encoding.js";
-import chardet from "chardet";
-
 import { createPredictor } from "@/domain/prediction/predictor";
+import { decodeText } from "@/services/worksheets/decodeText";
 
 import { runScript } from "../lib/script";
 import { measureSavings, parseMessages } from "./keystrokes";
@@ -15,7 +13,7 @@ runScript(async () => {
   if (!fileName) throw new Error("Usage: npm run bench:prediction -- FILE (one message a line)");
   // npm runs a script in the package root, and names the caller's directory in INIT_CWD.
   const bytes = fs.readFileSync(path.resolve(process.env.INIT_CWD ?? ".", fileName));
-  const messages = parseMessages(legacyHookDecode(bytes, chardet.detect(bytes)));
+  const messages = parseMessages(decodeText(bytes));
   if (messages.length === 0) throw new Error(`${fileName} contains no message`);
 
   const result = measureSavings(createPredictor(readTable()), messages);
