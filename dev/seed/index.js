@@ -2,11 +2,12 @@ import { createServices } from "@/services";
 
 import { seedGrading } from "./grading";
 import { seedLearners } from "./learners";
+import { seedLessons } from "./lessons";
 import { seedVoices } from "./voices";
 import { seedWorksheets } from "./worksheets";
 
 // Each seeder takes `(services, learnersByName)` and adds one feature's sample data.
-const DEMO_SEEDERS = [seedWorksheets, seedGrading, seedVoices];
+const DEMO_SEEDERS = [seedLessons, seedWorksheets, seedGrading, seedVoices];
 
 async function seedDemo(services) {
   const learnersByName = await seedLearners(services);

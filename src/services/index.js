@@ -1,10 +1,15 @@
 import { createDatabase } from "@/db/database";
 
 import { createAttemptService } from "./attempts.service";
+import { createCustomLessonService } from "./customLessons.service";
 import { createGradingService } from "./grading.service";
 import { createLearnerService } from "./learners.service";
+import { createLessonService } from "./lessons.service";
+import { createLessonSyncService } from "./lessonSync.service";
 import { createPhotoService } from "./photos.service";
+import { createPracticeService } from "./practice.service";
 import { createPredictionService } from "./prediction.service";
+import { createProgressService } from "./progress.service";
 import { createPronunciationService } from "./pronunciations.service";
 import { createScrapbookService } from "./scrapbook.service";
 import { createSpeechService } from "./speech.service";
@@ -33,9 +38,14 @@ export function createServices(adapters) {
   return {
     ...shared,
     attempts: createAttemptService(shared),
+    customLessons: createCustomLessonService(shared),
     grading: createGradingService(shared),
     learners: createLearnerService(shared),
+    lessons: createLessonService(shared),
+    lessonSync: createLessonSyncService(shared),
+    practice: createPracticeService(shared),
     prediction: createPredictionService(shared),
+    progress: createProgressService(shared),
     pronunciations: createPronunciationService(shared),
     scrapbook: createScrapbookService(shared),
     voices: createVoiceService(shared),

@@ -14,10 +14,10 @@ import { appendLabel, deleteLastCharacter, MAX_MESSAGE_LENGTH } from "@/domain/m
 export function createComposerStore({ text = "", clearedText = "", reviewEdit, onChange } = {}) {
   return createStore((set, get) => {
     function applyEdit(nextText, nextClearedText = "") {
-      if (nextText === get().text) return "unchanged";
+      if (get().isLocked || nextText === get().text) return "unchanged";
       if (nextText.length > MAX_MESSAGE_LENGTH) return "tooLong";
       if (reviewEdit && !reviewEdit(nextText, get().text)) {
-        set({ rejectionCount: get().rejectionCount + 1 });
+        get().signalRejection();
         return "rejected";
       }
       const nextState = { text: nextText, clearedText: nextClearedText };
@@ -30,6 +30,13 @@ export function createComposerStore({ text = "", clearedText = "", reviewEdit, o
       text,
       clearedText,
       rejectionCount: 0,
+      isLocked: false,
+
+      /** Shakes the message bar. */
+      signalRejection: () => set({ rejectionCount: get().rejectionCount + 1 }),
+
+      /** While locked, every edit is ignored without a shake. */
+      setLocked: (isLocked) => set({ isLocked }),
 
       typeLabel: (label) => applyEdit(appendLabel(get().text, label)),
       deleteLast: () => applyEdit(deleteLastCharacter(get().text)),

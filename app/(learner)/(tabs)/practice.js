@@ -1,16 +1,21 @@
 import { HomeHeader } from "@/components/home/HomeHeader";
-import { CardGrid } from "@/components/ui/CardGrid";
-import { PageTitle } from "@/components/ui/PageTitle";
+import { RoundPicker } from "@/components/practice/RoundPicker";
+import { QueryResult } from "@/components/ui/QueryResult";
 import { Screen } from "@/components/ui/Screen";
-import { t } from "@/i18n";
+import { useLearner, useServices } from "@/hooks/useApp";
+import { useQuery } from "@/hooks/useQuery";
 
 export default function PracticeScreen() {
+  const { practice } = useServices();
+  const learner = useLearner();
+  const query = useQuery(async () => ({
+    promptSets: await practice.listPromptSets(learner.id),
+    unfinishedRound: await practice.findUnfinishedRound(learner.id),
+  }));
+
   return (
     <Screen isTab header={<HomeHeader />}>
-      <CardGrid
-        sections={[]}
-        ListHeaderComponent={<PageTitle title={t("common.tabs.practice")} />}
-      />
+      <QueryResult query={query}>{(data) => <RoundPicker {...data} />}</QueryResult>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { VoiceSection } from "@/components/voices/VoiceSection";
 import { AccessSection } from "./AccessSection";
 import { GradingSection } from "./GradingSection";
 import { KeyResponseSection } from "./KeyResponseSection";
+import { LessonHelpSection } from "./LessonHelpSection";
 import { LookSection } from "./LookSection";
 import { PredictionSection } from "./PredictionSection";
 import { ProfileSection } from "./ProfileSection";
@@ -17,6 +18,8 @@ export const SETTINGS_SECTIONS = [
   { id: "access", icon: "radio-button-on-outline", Component: AccessSection },
   { id: "prediction", icon: "text-outline", Component: PredictionSection },
   { id: "look", icon: "contrast-outline", Component: LookSection },
+  { id: "lessonHelp", icon: "book-outline", Component: LessonHelpSection },
   { id: "voice", icon: "volume-high-outline", Component: VoiceSection },
   { id: "grading", icon: "ribbon-outline", Component: GradingSection },
+  { id: "progress", icon: "trending-up-outline", href: "/progress" },
 ];

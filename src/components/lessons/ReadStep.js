@@ -1,0 +1,61 @@
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+
+import { PanelBoard } from "@/components/exercise/PanelBoard";
+import { AppText } from "@/components/ui/AppText";
+import { joinSegments } from "@/domain/lessons/markedText";
+import { LINE_HEIGHT_RATIO } from "@/domain/lessons/textPages";
+import { useServices } from "@/hooks/useApp";
+import { useSpeakToggle } from "@/hooks/useSpeech";
+import { t } from "@/i18n";
+import { SPACING } from "@/theme/tokens";
+
+import { MarkedText } from "./MarkedText";
+
+const MESSAGE_ID = "read-step";
+
+/** One page of a read step, from `useReadingPages`. Reading aloud stops when the page changes. */
+export function ReadStep({ pages, pageIndex, fontSize, onNext }) {
+  const { speech } = useServices();
+  const { isSpeaking, toggleSpeech } = useSpeakToggle(MESSAGE_ID);
+  const text = joinSegments(pages[pageIndex]);
+
+  useEffect(
+    () => () => {
+      if (speech.getStatus().speakingMessageId === MESSAGE_ID) speech.stopSpeech();
+    },
+    [speech, text],
+  );
+
+  const readKey = {
+    id: "read-aloud",
+    tone: "solid",
+    icon: isSpeaking ? "stop" : "volume-high",
+    label: t(isSpeaking ? "board.keys.quiet" : "board.readAloud"),
+    onSelect: () => toggleSpeech(text),
+  };
+  const nextKey = {
+    id: "continue",
+    icon: "arrow-forward",
+    label: t("lessons.player.next"),
+    onSelect: onNext,
+  };
+  return (
+    <PanelBoard accent="lessons" mainKey={nextKey} secondaryKey={readKey}>
+      <MarkedText
+        segments={pages[pageIndex]}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO, userSelect: "none" }}
+      />
+      {pages.length > 1 && (
+        <AppText variant="secondary" style={styles.pageNumber}>
+          {t("lessons.player.page", { number: pageIndex + 1, total: pages.length })}
+        </AppText>
+      )}
+    </PanelBoard>
+  );
+}
+
+const styles = StyleSheet.create({
+  pageNumber: { position: "absolute", right: SPACING.lg, bottom: SPACING.sm },
+});

@@ -1,0 +1,77 @@
+import { useState } from "react";
+
+import { QuestionBoard } from "@/components/exercise/QuestionBoard";
+import { KeyButton } from "@/components/spelling/KeyButton";
+import { FullTextSheet } from "@/components/spelling/PromptRow";
+import { useAction } from "@/hooks/useAction";
+import { useLearner, useServices, useSettings, useToast } from "@/hooks/useApp";
+import { useBoardGeometry } from "@/hooks/useBoardGeometry";
+import { t } from "@/i18n";
+
+function SaveAnswerKey({ composer, isIconOnly }) {
+  const { scrapbook } = useServices();
+  const { showToast } = useToast();
+  const learner = useLearner();
+
+  const [saveAnswer] = useAction(async () => {
+    const { text } = composer.getState();
+    if (text.trim() === "") return showToast(t("board.nothingToSave"), { tone: "info" });
+    await scrapbook.addEntry(learner.id, text);
+    showToast(t("board.saved"));
+  });
+
+  return (
+    <KeyButton
+      id="save"
+      icon="bookmark-outline"
+      label={t("board.keys.save")}
+      accessibilityLabel={t("lessons.player.saveAnswer")}
+      isIconOnly={isIconOnly}
+      onSelect={saveAnswer}
+    />
+  );
+}
+
+/** A question on the board. `passage` is the text that came before it. */
+export function SpellStep({ step, passage, question, throttle, onNext }) {
+  const { support, autoSwap } = useSettings();
+  const { isCompact } = useBoardGeometry();
+  const [isReading, setIsReading] = useState(false);
+  const isOpen = !step.answer;
+
+  return (
+    <>
+      <QuestionBoard
+        question={question}
+        accent="lessons"
+        prompt={step.text}
+        passage={passage}
+        placeholder={isOpen ? t("lessons.player.openPlaceholder") : undefined}
+        isCheckedLive={support !== "none"}
+        turnsPages={autoSwap && support === "high"}
+        throttle={throttle}
+        onNext={onNext}
+      >
+        {isOpen && <SaveAnswerKey composer={question.getState().composer} isIconOnly={isCompact} />}
+        {/* On a phone there is room for one key; selecting the question opens the same sheet. */}
+        {!(isOpen && isCompact) && (
+          <KeyButton
+            id="read-again"
+            icon="book-outline"
+            label={t("lessons.player.readAgain")}
+            isIconOnly={isCompact}
+            onSelect={() => setIsReading(true)}
+          />
+        )}
+      </QuestionBoard>
+      {isReading && (
+        <FullTextSheet
+          title={t("lessons.player.readAgain")}
+          passage={passage}
+          text={step.text}
+          onClose={() => setIsReading(false)}
+        />
+      )}
+    </>
+  );
+}
