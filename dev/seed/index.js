@@ -1,5 +1,6 @@
 import { createServices } from "@/services";
 
+import { seedBoards } from "./boards";
 import { seedGrading } from "./grading";
 import { seedLearners } from "./learners";
 import { seedLessons } from "./lessons";
@@ -7,7 +8,7 @@ import { seedVoices } from "./voices";
 import { seedWorksheets } from "./worksheets";
 
 // Each seeder takes `(services, learnersByName)` and adds one feature's sample data.
-const DEMO_SEEDERS = [seedLessons, seedWorksheets, seedGrading, seedVoices];
+const DEMO_SEEDERS = [seedBoards, seedLessons, seedWorksheets, seedGrading, seedVoices];
 
 async function seedDemo(services) {
   const learnersByName = await seedLearners(services);

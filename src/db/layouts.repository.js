@@ -1,5 +1,7 @@
 import { createCustomLayout } from "@/domain/layouts";
 
+import { findBoard } from "./boards.repository";
+
 export function listBoardNames(executor, learnerId) {
   return executor.getAll(
     "SELECT id, name FROM boards WHERE learnerId = ? ORDER BY name COLLATE NOCASE",
@@ -9,15 +11,6 @@ export function listBoardNames(executor, learnerId) {
 
 /** Returns the layout of one of the learner's boards, or null if it does not exist. */
 export async function findCustomLayout(executor, learnerId, boardId) {
-  const board = await executor.getFirst("SELECT * FROM boards WHERE id = ? AND learnerId = ?", [
-    boardId,
-    learnerId,
-  ]);
-  if (!board) return null;
-  const cells = await executor.getAll(
-    `SELECT "row", col, label, iconKey, photoUri, speakText
-     FROM board_cells WHERE boardId = ? ORDER BY "row", col`,
-    [boardId],
-  );
-  return createCustomLayout(board, cells);
+  const board = await findBoard(executor, learnerId, boardId);
+  return board && createCustomLayout(board, board.cells);
 }

@@ -1,5 +1,9 @@
-import { CELL_BORDER_WIDTH, INK_COLOR, PAGE_SIZE, TITLE_FONT_SIZE } from "./boardPage";
+import { LIGHT_COLORS } from "@/theme/colors";
+
+import { CELL_BORDER_WIDTH, PAGE_SIZE, TITLE_FONT_SIZE } from "./boardPage";
 import { html } from "./html";
+
+const INK_COLOR = LIGHT_COLORS.text;
 
 function createCellSvg({ rect, cornerRadius, photo, icon, fontSize, lines }, base64ByPhotoPath) {
   const photoBase64 = photo && base64ByPhotoPath.get(photo.path);

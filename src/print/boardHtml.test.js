@@ -7,7 +7,7 @@ import { describeBoardPages } from "./boardPage";
 
 function describeGrid(rows, title = "Lunch") {
   const grid = buildGrid(rows);
-  return describeBoardPages(createCustomLayout(grid, grid.cells), title);
+  return describeBoardPages(createCustomLayout(grid, grid.cells), { title, showQuickWords: true });
 }
 
 function createHtml(pages, base64ByPhotoPath = new Map()) {
@@ -15,7 +15,7 @@ function createHtml(pages, base64ByPhotoPath = new Map()) {
 }
 
 test("the stencil has three titled pages", () => {
-  const pages = describeBoardPages(BUILT_IN_LAYOUTS.stencil, "Sam");
+  const pages = describeBoardPages(BUILT_IN_LAYOUTS.stencil, { title: "Sam" });
   expect(pages.map((page) => page.title)).toEqual(["Sam · A–I", "Sam · J–R", "Sam · S–Z"]);
 });
 
@@ -23,6 +23,14 @@ test("a cell after a gap has the rectangle that it has in a full row", () => {
   const getLastRect = (labels) => describeGrid([labels])[0].cells.at(-1).rect;
   expect(getLastRect(["a", "", "c"])).toEqual(getLastRect(["a", "b", "c"]));
 });
+
+test.each([true, false])(
+  "showQuickWords %s decides whether quick words print",
+  (showQuickWords) => {
+    const pages = describeBoardPages(BUILT_IN_LAYOUTS.alphabet, { title: "Sam", showQuickWords });
+    expect(createHtml(pages).includes(">Help</text>")).toBe(showQuickWords);
+  },
+);
 
 test("labels and the title are escaped", () => {
   const source = createHtml(describeGrid([["<script>"]], "</title><b>"));

@@ -3,6 +3,7 @@ import { createDatabase } from "@/db/database";
 import { createAttemptService } from "./attempts.service";
 import { createCustomLessonService } from "./customLessons.service";
 import { createGradingService } from "./grading.service";
+import { createBoardService } from "./boards.service";
 import { createLearnerService } from "./learners.service";
 import { createLessonService } from "./lessons.service";
 import { createLessonSyncService } from "./lessonSync.service";
@@ -37,6 +38,7 @@ export function createServices(adapters) {
 
   return {
     ...shared,
+    boards: createBoardService(shared),
     attempts: createAttemptService(shared),
     customLessons: createCustomLessonService(shared),
     grading: createGradingService(shared),

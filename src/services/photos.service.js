@@ -70,6 +70,16 @@ export function createPhotoService({ adapters, database, systemSheets }) {
 
     getDisplayUri: (path) => files.getDisplayUri(files.getDocumentUri(path)),
 
+    /** Returns a map from each of `paths` to its content. A missing file has no entry. */
+    async readPhotosAsBase64(paths) {
+      const base64ByPath = new Map();
+      for (const path of new Set(paths)) {
+        const uri = files.getDocumentUri(path);
+        if (await files.exists(uri)) base64ByPath.set(path, await files.readBase64(uri));
+      }
+      return base64ByPath;
+    },
+
     /**
      * Deletes those of `candidatePaths` that no row refers to. Without the argument it checks every
      * stored photo, which is safe only while no editor holds an unsaved one.

@@ -1,3 +1,4 @@
+import { createBoardReviewStore } from "./boardReview.store";
 import { createGateStore } from "./gate.store";
 import { connectKeyboard } from "./keyboardInput";
 import { createKeyInputStore } from "./keyInput.store";
@@ -24,6 +25,7 @@ export function createStores(services) {
     session,
     pronunciations,
     voices: createVoiceStore(services),
+    boardReview: createBoardReviewStore(),
     gate: createGateStore(services),
     keyInput,
     scanner,

@@ -1,31 +1,18 @@
-import { useEffect, useState } from "react";
 import { Image } from "react-native";
 
-import { useServices } from "@/hooks/useApp";
+import { usePhotoUri } from "@/hooks/usePhotoUri";
 
 /** Shows the stored photo at the relative `path`, or `fallback` if its file is missing. */
 export function StoredPhoto({ path, fallback = null, style, resizeMode = "cover" }) {
-  const { photos } = useServices();
-  const [source, setSource] = useState({ path: null, uri: null });
-
-  useEffect(() => {
-    let isCurrent = true;
-    const showUri = (uri) => isCurrent && setSource({ path, uri });
-    photos.getDisplayUri(path).then(showUri, () => showUri(null));
-    return () => {
-      isCurrent = false;
-    };
-  }, [photos, path]);
-
-  if (source.path !== path) return null;
-  if (!source.uri) return fallback;
+  const { uri, isMissing, markMissing } = usePhotoUri(path);
+  if (!uri) return isMissing ? fallback : null;
   return (
     <Image
       aria-hidden
       alt=""
-      source={{ uri: source.uri }}
+      source={{ uri }}
       resizeMode={resizeMode}
-      onError={() => setSource({ path, uri: null })}
+      onError={markMissing}
       style={style}
     />
   );

@@ -20,6 +20,7 @@ export const SETTINGS_SECTIONS = [
   { id: "look", icon: "contrast-outline", Component: LookSection },
   { id: "lessonHelp", icon: "book-outline", Component: LessonHelpSection },
   { id: "voice", icon: "volume-high-outline", Component: VoiceSection },
+  { id: "boards", icon: "grid-outline", href: "/boards" },
   { id: "grading", icon: "ribbon-outline", Component: GradingSection },
   { id: "progress", icon: "trending-up-outline", href: "/progress" },
 ];

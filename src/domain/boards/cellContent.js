@@ -6,7 +6,7 @@ const WIDE_CHARACTERS = "mwMW%";
 const MIN_FONT_SIZE = 4;
 const FONT_SIZE_STEP = 0.93;
 
-export const LABEL_LINE_HEIGHT = 1.15;
+export const LABEL_LINE_HEIGHT = 1.25;
 
 function estimateCharacterWidth(character) {
   if (NARROW_CHARACTERS.includes(character)) return 0.38;
@@ -43,6 +43,12 @@ function fitLabel(label, { width, height }, maxFontSize) {
   return { fontSize, lines };
 }
 
+/** A letter is a capital, as it is typed. A straight apostrophe alone looks like a mark. */
+function formatLabel(label) {
+  if (label === "'") return "’";
+  return isSingleCharacter(label) ? label.toUpperCase() : label;
+}
+
 /**
  * Sizes the picture and the label of a cell. The screen and the printed page share it.
  * @param {import("../layouts").Cell} cell
@@ -50,17 +56,19 @@ function fitLabel(label, { width, height }, maxFontSize) {
  * @returns {{ pictureSize: number, spacing: number, fontSize: number, lines: string[] }} The picture
  *   is a square, `spacing` above the lines; both are 0 for a cell without one.
  */
-export function calculateCellContent({ label, iconKey, photoUri }, size) {
+export function calculateCellContent(cell, size) {
+  const { iconKey, photoUri } = cell;
+  const label = formatLabel(cell.label);
   const padding = Math.min(size.width, size.height) * 0.06;
   const [width, height] = [size.width - 2 * padding, size.height - 2 * padding];
   if (!iconKey && !photoUri) {
     const maxFontSize = isSingleCharacter(label)
-      ? size.height * 0.55
+      ? Math.min(size.height * 0.6, size.width * 0.66)
       : Math.min(size.height * 0.32, size.width * 0.2);
     return { pictureSize: 0, spacing: 0, ...fitLabel(label, { width, height }, maxFontSize) };
   }
 
-  const maxFontSize = Math.min(size.height * 0.12 + 6, size.width * 0.1 + 6);
+  const maxFontSize = Math.min(size.height * 0.1 + 5, size.width * 0.1 + 6);
   const text = fitLabel(label, { width, height: height * 0.45 }, maxFontSize);
   const spacing = text.lines.length > 0 ? padding / 2 : 0;
   const freeHeight = height - spacing - text.lines.length * text.fontSize * LABEL_LINE_HEIGHT;

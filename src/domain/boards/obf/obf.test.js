@@ -1,17 +1,8 @@
 import { buildGrid, getLabelRows } from "../../../../test/boards/grids";
+import { buildObf } from "../../../../test/boards/obfFiles";
 
 import { readObf } from "./readObf";
 import { writeObf } from "./writeObf";
-
-function buildObf(buttons, fields) {
-  return {
-    format: "open-board-0.1",
-    name: "Snack",
-    buttons: buttons.map((button, id) => ({ id, ...button })),
-    grid: { rows: 1, columns: buttons.length, order: [buttons.map((_, id) => id)] },
-    ...fields,
-  };
-}
 
 describe("readObf", () => {
   test("keeps positions and gaps, with ids as numbers or strings", () => {

@@ -29,7 +29,14 @@ const boardSchema = z.object({
   strings: z.record(z.string(), z.record(z.string(), z.unknown())).nullish(),
   buttons: z.array(buttonSchema),
   images: z
-    .array(z.object({ id: stringOrNumber, data: optionalText, path: optionalText }))
+    .array(
+      z.object({
+        id: stringOrNumber,
+        data: optionalText,
+        path: optionalText,
+        content_type: optionalText,
+      }),
+    )
     .nullish(),
   grid: z.object({
     rows: gridSize,

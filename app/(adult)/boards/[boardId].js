@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { BoardEditor } from "@/components/boards/BoardEditor";
+import { RecordScreen } from "@/components/ui/RecordScreen";
+import { useLearner, useServices } from "@/hooks/useApp";
+import { useQuery } from "@/hooks/useQuery";
+
+export default function EditBoardScreen() {
+  const { boardId } = useLocalSearchParams();
+  const { boards } = useServices();
+  const learner = useLearner();
+  const query = useQuery(() => boards.findBoard(learner.id, boardId), boardId);
+  return (
+    <RecordScreen query={query}>
+      {(board) => <BoardEditor key={board.id} board={board} origin="stored" />}
+    </RecordScreen>
+  );
+}
