@@ -9,6 +9,7 @@ import {
   listSpokenTexts,
   PHONE,
   pressControl,
+  pressHardwareKey,
   restartApp,
   spellText,
   startAsAdult,
@@ -96,6 +97,30 @@ describe("the suggestion row", () => {
     await tapKeyNow("suggestion-0");
 
     expect(getMessageText()).toBe("MY STOMACH ");
+  });
+
+  test("two switch presses pick the first suggestion", async () => {
+    const settings = { scanMode: "one_switch" };
+    const { adapters } = await startWithPrediction({ text: "MY STOM", settings });
+    await advanceTime(1);
+
+    await pressHardwareKey(adapters, " ");
+    await advanceTime(400);
+    await pressHardwareKey(adapters, " ");
+
+    expect(getMessageText()).toBe("MY STOMACH ");
+  });
+
+  test("a switch press after a pick starts again at the new suggestions", async () => {
+    const settings = { scanMode: "one_switch" };
+    const { adapters } = await startWithPrediction({ text: "THANK ", settings });
+
+    for (let pressCount = 0; pressCount < 4; pressCount += 1) {
+      await advanceTime(400);
+      await pressHardwareKey(adapters, " ");
+    }
+
+    expect(getMessageText()).toBe("THANK YOU FOR ");
   });
 
   test("shows a word in the letter case that it will have in the message", async () => {

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { Key } from "@/components/spelling/Key";
 import { KeyText } from "@/components/spelling/KeyText";
 import { formatMessage, getLastWord } from "@/domain/message";
+import { fitWordToSlot } from "@/domain/prediction/slotText";
 import { applySuggestion, getDraftTail } from "@/domain/prediction/words";
 import { createEqualShares, splitIntoColumns } from "@/domain/rectangles";
 import { useSettings } from "@/hooks/useApp";
@@ -16,18 +17,6 @@ import { RADII } from "@/theme/tokens";
 
 const TABLET_SLOT_COUNT = 5;
 const PHONE_SLOT_COUNT = 3;
-const MIN_FONT_SIZE = 13;
-const MAX_FONT_SIZE = 24;
-const SLOT_PADDING = 12;
-// A generous estimate for the key font, in ems.
-const CAPITAL_WIDTH = 0.72;
-const LOWERCASE_WIDTH = 0.6;
-
-function calculateFontSize(text, rect, { sentenceCase }) {
-  const textWidthEm = text.length * (sentenceCase ? LOWERCASE_WIDTH : CAPITAL_WIDTH);
-  const fittingSize = (rect.width - SLOT_PADDING) / textWidthEm;
-  return Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, rect.width / 5, fittingSize));
-}
 
 const Slots = memo(function Slots({ composer, predictor, text }) {
   const styles = useStyles(createStyles);
@@ -46,7 +35,7 @@ const Slots = memo(function Slots({ composer, predictor, text }) {
     if (!word) return <View key={id} style={[styles.emptySlot, rect]} />;
 
     const shownWord = getLastWord(formatMessage(applySuggestion(text, word), settings).trimEnd());
-    const fontSize = calculateFontSize(shownWord, rect, settings);
+    const { lines, fontSize } = fitWordToSlot(shownWord, rect.width);
     return (
       <Key
         key={id}
@@ -59,7 +48,7 @@ const Slots = memo(function Slots({ composer, predictor, text }) {
       >
         {(color) => (
           <KeyText fontSize={fontSize} color={color} lineCount={2}>
-            {shownWord}
+            {lines.join("\n")}
           </KeyText>
         )}
       </Key>

@@ -6,7 +6,8 @@ const OVERLOOK_PROBABILITY = 0.05;
 
 /** A typed apostrophe must match; an omitted one need not. The word as typed saves nothing. */
 function isCompletion(word, prefix) {
-  if (word === prefix) return false;
+  if (prefix === "") return true;
+  if (word[0] !== prefix[0] || word === prefix) return false;
   return (prefix.includes("'") ? word : getSearchKey(word)).startsWith(prefix);
 }
 
@@ -21,11 +22,14 @@ export function createPredictor(table, learnedPairs = []) {
   const learnedIdRange = { startId: table.words.length, endId: words.length };
   const scores = new Float32Array(words.length);
   let scoredContextText = null;
+  // The selections for the scored context, so that each key ranks only its own prefix.
+  const selectionCache = new Map();
 
   function updateScores(context) {
     const contextText = context.join(" ");
     if (contextText === scoredContextText) return;
     scoredContextText = contextText;
+    selectionCache.clear();
     scores.fill(0);
     table.writeProbabilities(context, scores);
     learnedModel.addScores(context.at(-1), scores);
@@ -46,6 +50,14 @@ export function createPredictor(table, learnedPairs = []) {
     return best.map(({ id }) => id);
   }
 
+  function getSelection(prefix, slotCount, offeredIds) {
+    const cacheKey = `${slotCount} ${prefix}`;
+    if (!selectionCache.has(cacheKey)) {
+      selectionCache.set(cacheKey, selectBestIds(prefix, slotCount, offeredIds));
+    }
+    return selectionCache.get(cacheKey);
+  }
+
   /**
    * Suggests the word being spelled at the end of `text`, or the next word. A word that was
    * offered for a shorter prefix and not picked ranks lower.
@@ -58,10 +70,10 @@ export function createPredictor(table, learnedPairs = []) {
 
     const offeredIds = new Set();
     for (let length = 0; length < prefix.length; length += 1) {
-      const earlierIds = selectBestIds(prefix.slice(0, length), slotCount, offeredIds);
+      const earlierIds = getSelection(prefix.slice(0, length), slotCount, offeredIds);
       earlierIds.forEach((id) => offeredIds.add(id));
     }
-    return selectBestIds(prefix, slotCount, offeredIds).map((id) => words[id]);
+    return getSelection(prefix, slotCount, offeredIds).map((id) => words[id]);
   }
 
   return { suggestWords };

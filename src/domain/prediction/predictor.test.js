@@ -32,6 +32,13 @@ describe("suggestWords", () => {
     expect(suggestWords("I ", { slotCount: 3 })).toHaveLength(3);
   });
 
+  it("gives the same words after the number of slots changes", () => {
+    const predictor = createPredictor(table);
+    predictor.suggestWords("I WA", 3);
+
+    expect(predictor.suggestWords("I WA", 5)).toEqual(suggestWords("I WA"));
+  });
+
   it("suggests a contraction for its letters alone", () => {
     expect(suggestWords("I DONT")).toContain("don't");
   });
