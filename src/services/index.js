@@ -16,6 +16,7 @@ import { createScrapbookService } from "./scrapbook.service";
 import { createSpeechService } from "./speech.service";
 import { createSystemSheetService } from "./systemSheets.service";
 import { createTemporaryFileService } from "./temporaryFiles.service";
+import { createTransferService } from "./transfer.service";
 import { createVoiceService } from "./voices.service";
 import { createWebViewService } from "./webViews.service";
 import { createWorksheetImportService } from "./worksheetImport.service";
@@ -50,6 +51,7 @@ export function createServices(adapters) {
     progress: createProgressService(shared),
     pronunciations: createPronunciationService(shared),
     scrapbook: createScrapbookService(shared),
+    transfer: createTransferService(shared),
     voices: createVoiceService(shared),
     worksheetImport: createWorksheetImportService(shared),
     worksheets: createWorksheetService(shared),

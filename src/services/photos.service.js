@@ -11,6 +11,7 @@ export const CAMERA_DENIED_KEY = "common.errors.cameraDenied";
  */
 export function createPhotoService({ adapters, database, systemSheets }) {
   const { files, photos, system } = adapters;
+  const reservedPaths = new Set();
 
   async function pickOriginal(source) {
     if (source === "library") return photos.pickPhoto();
@@ -56,10 +57,27 @@ export function createPhotoService({ adapters, database, systemSheets }) {
     return names.map((name) => `${PHOTO_DIRECTORY}/${name}`);
   }
 
+  /**
+   * Runs `work`, which writes files at `paths` and then the rows that refer to them. Meanwhile
+   * `deleteUnreferencedPhotos` skips those files. If `work` fails, they are deleted.
+   */
+  async function reservePhotoPaths(paths, work) {
+    paths.forEach((path) => reservedPaths.add(path));
+    try {
+      return await work();
+    } catch (error) {
+      for (const path of paths) await files.remove(files.getDocumentUri(path));
+      throw error;
+    } finally {
+      paths.forEach((path) => reservedPaths.delete(path));
+    }
+  }
+
   return {
     acquirePhoto,
     convertPhoto,
     createPhotoPath,
+    reservePhotoPaths,
     storePhoto,
 
     /** Acquires and stores an avatar or cell photo. Returns its path, or null if cancelled. */
@@ -85,7 +103,9 @@ export function createPhotoService({ adapters, database, systemSheets }) {
      * stored photo, which is safe only while no editor holds an unsaved one.
      */
     async deleteUnreferencedPhotos(candidatePaths) {
-      const paths = candidatePaths ?? (await listStoredPaths());
+      const storedPaths = candidatePaths ?? (await listStoredPaths());
+      // Reservations are read before the rows, so a path whose reservation has ended has its row.
+      const paths = storedPaths.filter((path) => !reservedPaths.has(path));
       if (paths.length === 0) return;
       const referencedPaths = await listReferencedPhotoPaths(database);
       for (const path of paths) {

@@ -10,6 +10,11 @@ export function NoLearners() {
       text={t("learners.picker.emptyText")}
     >
       <GatedButton variant="primary" icon="add" label={t("learners.add")} href="/add-learner" />
+      <GatedButton
+        icon="download-outline"
+        label={t("transfer.import.title")}
+        href="/import-learner"
+      />
     </EmptyState>
   );
 }

@@ -1,5 +1,6 @@
 import { VoiceSection } from "@/components/voices/VoiceSection";
 
+import { AboutSection } from "./AboutSection";
 import { AccessSection } from "./AccessSection";
 import { GradingSection } from "./GradingSection";
 import { KeyResponseSection } from "./KeyResponseSection";
@@ -7,6 +8,7 @@ import { LessonHelpSection } from "./LessonHelpSection";
 import { LookSection } from "./LookSection";
 import { PredictionSection } from "./PredictionSection";
 import { ProfileSection } from "./ProfileSection";
+import { TransferSection } from "./TransferSection";
 
 /**
  * The entries of the Settings menu, in order. Each has the label `settings.sections.<id>`, and
@@ -23,4 +25,6 @@ export const SETTINGS_SECTIONS = [
   { id: "boards", icon: "grid-outline", href: "/boards" },
   { id: "grading", icon: "ribbon-outline", Component: GradingSection },
   { id: "progress", icon: "trending-up-outline", href: "/progress" },
+  { id: "transfer", icon: "swap-horizontal-outline", Component: TransferSection },
+  { id: "about", icon: "shield-checkmark-outline", Component: AboutSection },
 ];

@@ -1,0 +1,80 @@
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import { StyleSheet } from "react-native";
+
+import { Avatar } from "@/components/learners/Avatar";
+import { AppText } from "@/components/ui/AppText";
+import { Banner } from "@/components/ui/Banner";
+import { Card, SectionCard } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Flex";
+import { IconSquare } from "@/components/ui/Icon";
+import { t } from "@/i18n";
+
+function listContents({ records, photosByPath }) {
+  const describe = (id, icon, accent, count) => ({ id, icon, accent, count });
+  return [
+    describe("boards", "grid", "board", records.boards.length),
+    describe("photos", "image", "board", photosByPath.size),
+    describe("lessons", "book", "lessons", records.lessons.length),
+    describe("entries", "bookmark", "scrapbook", records.scrap_entries.length),
+    describe("promptSets", "list", "practice", records.prompt_sets.length),
+    describe("practiceRounds", "barbell", "practice", records.practice_rounds.length),
+    describe("worksheets", "document-text", "worksheets", records.worksheets.length),
+    describe("attempts", "ribbon", "worksheets", records.attempts.length),
+  ];
+}
+
+function ContentCount({ id, icon, accent, count }) {
+  const label = t(`transfer.import.counts.${id}`, { count });
+  return (
+    <Row accessible style={styles.count}>
+      <IconSquare icon={icon} accent={accent} size={40} />
+      <Column fills gap={null}>
+        <AppText variant="heading">{count.toLocaleString("en-US")}</AppText>
+        <AppText variant="secondary">{label}</AppText>
+      </Column>
+    </Row>
+  );
+}
+
+/** Shows who and what a validated learner file holds. */
+export function LearnerFileReview({ learnerFile }) {
+  const { records, availableName, exportedAt, fileName } = learnerFile;
+  const [learner] = records.learners;
+  const tier = t("common.tier", { tier: learner.tier });
+  const date = format(parseISO(exportedAt), "PP");
+  return (
+    <>
+      <Card>
+        <Row gap="lg">
+          <Avatar learner={{ ...learner, avatarUri: null }} size={64} />
+          <Column fills gap={null}>
+            <AppText variant="title" role="heading">
+              {learner.name}
+            </AppText>
+            <AppText variant="secondary">{t("transfer.import.exported", { tier, date })}</AppText>
+          </Column>
+        </Row>
+        {availableName !== learner.name && (
+          <Banner
+            icon="people-outline"
+            text={t("transfer.import.nameTaken", { name: availableName })}
+          />
+        )}
+      </Card>
+      <SectionCard title={t("transfer.import.contents")} description={fileName}>
+        <Row wraps gap="lg" style={styles.counts}>
+          {listContents(learnerFile).map((content) => (
+            <ContentCount key={content.id} {...content} />
+          ))}
+        </Row>
+      </SectionCard>
+      <AppText variant="secondary">{t("transfer.import.voiceNote")}</AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { alignItems: "flex-start" },
+  count: { flexGrow: 1, flexBasis: 140 },
+});
