@@ -12,15 +12,15 @@ const MAX_FONT_SCALE = 1.5;
 const PAGE_NUMBER_HEIGHT = 24;
 
 /**
- * Fits a read step to the text panel. Any other step has no pages.
+ * Fits `segments`, which must be memoized, to the text panel. Null gives no pages.
  * @returns {{ fontSize?: number, pages: { text: string, isMarked: boolean }[][] }}
  */
-export function useReadingPages(lesson, step) {
+export function useTextPages(segments) {
   const geometry = useBoardGeometry();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   return useMemo(() => {
-    if (step?.kind !== "read") return { pages: [] };
+    if (!segments) return { pages: [] };
     const { panel, padding } = calculatePanelGeometry(geometry);
     const box = {
       width: panel.width - 2 * padding,
@@ -28,11 +28,19 @@ export function useReadingPages(lesson, step) {
     };
     const baseSizes = geometry.isCompact ? [30, 26, 22] : [48, 42, 36];
     const fontSizes = baseSizes.map((size) => size * fontScale);
-    const segments = getReadSegments(lesson, step);
     const { fontSize, pages } = paginateText(joinSegments(segments), box, fontSizes);
     return {
       fontSize,
       pages: pages.map(({ startIndex, endIndex }) => sliceSegments(segments, startIndex, endIndex)),
     };
-  }, [lesson, step, geometry, fontScale]);
+  }, [segments, geometry, fontScale]);
+}
+
+/** The `useTextPages` of a read step. Any other step has no pages. */
+export function useReadingPages(lesson, step) {
+  const segments = useMemo(
+    () => (step?.kind === "read" ? getReadSegments(lesson, step) : null),
+    [lesson, step],
+  );
+  return useTextPages(segments);
 }

@@ -33,11 +33,13 @@ function Figure({ accent, value, label }) {
 }
 
 /**
- * The closing summary of a lesson or round.
+ * The closing summary of a lesson, round or worksheet.
  * @param {object} props
  * @param {{ value: string, label: string }[]} props.figures
+ * @param {{ mainKey: object, secondaryKey: object }} [props.keys] Replace the close and repeat keys.
  */
-export function SummaryBoard({ accent, title, text, figures, repeatLabel, onRepeat, onClose }) {
+export function SummaryBoard(props) {
+  const { accent, icon = "ribbon", title, text, figures, repeatLabel, onRepeat, onClose } = props;
   const { isShort } = useScreenSize();
   const { isCompact } = useBoardGeometry();
   const colors = useColors();
@@ -46,9 +48,10 @@ export function SummaryBoard({ accent, title, text, figures, repeatLabel, onRepe
       accent={accent}
       mainKey={{ id: "close", icon: "checkmark", label: t("lessons.allDone"), onSelect: onClose }}
       secondaryKey={{ id: "repeat", icon: "refresh", label: repeatLabel, onSelect: onRepeat }}
+      {...props.keys}
     >
       <Column gap={isCompact ? "md" : "xl"} style={styles.content}>
-        {!isShort && <IconSquare icon="ribbon" accent={accent} size={isCompact ? 64 : 96} />}
+        {!isShort && <IconSquare icon={icon} accent={accent} size={isCompact ? 64 : 96} />}
         <Column gap="xs">
           <AppText variant={isCompact ? "title" : "display"} role="heading" isCentered>
             {title}

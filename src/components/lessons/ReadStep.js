@@ -15,7 +15,7 @@ import { MarkedText } from "./MarkedText";
 const MESSAGE_ID = "read-step";
 
 /** One page of a read step, from `useReadingPages`. Reading aloud stops when the page changes. */
-export function ReadStep({ pages, pageIndex, fontSize, onNext }) {
+export function ReadStep({ pages, pageIndex, fontSize, accent = "lessons", onNext }) {
   const { speech } = useServices();
   const { isSpeaking, toggleSpeech } = useSpeakToggle(MESSAGE_ID);
   const text = joinSegments(pages[pageIndex]);
@@ -41,7 +41,7 @@ export function ReadStep({ pages, pageIndex, fontSize, onNext }) {
     onSelect: onNext,
   };
   return (
-    <PanelBoard accent="lessons" mainKey={nextKey} secondaryKey={readKey}>
+    <PanelBoard accent={accent} mainKey={nextKey} secondaryKey={readKey}>
       <MarkedText
         segments={pages[pageIndex]}
         allowFontScaling={false}

@@ -11,6 +11,7 @@ const ONLY_LETTERS = /^(?:[a-z][\s.,?!]+)*[a-z][\s.,?!]*$/;
 
 function spellOutSymbols(text) {
   return text
+    .replace(/_{2,}/g, " blank ")
     .replace(/(?<=\d\s*)-(?=\s*[\d$])|(?<![a-z\d-])-(?=\d)/g, " minus ")
     .replace(/(?<![\d/])(\d+)\/(\d+)(?![\d/])/g, "$1 over $2")
     .replace(/[+×÷=%<>&@/]|\$(?!\d)/g, (symbol) => ` ${getCharacterName(symbol)} `);

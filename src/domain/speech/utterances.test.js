@@ -42,3 +42,7 @@ describe("prepareUtterances", () => {
     );
   });
 });
+
+test("reads a worksheet's blank line as one word", () => {
+  expect(prepareUtterances("Leaves use ____ to grow.")).toEqual(["leaves use blank to grow."]);
+});
