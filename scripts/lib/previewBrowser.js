@@ -3,6 +3,9 @@ import { chromium } from "@playwright/test";
 import { startStaticPreview } from "../../dev/server/previewServer";
 import { CONTEXT_OPTIONS, getLaunchOptions } from "./chromium";
 
+// tsx wraps named functions in a call to `__name`, also inside the callbacks of `page.evaluate`.
+const NAME_HELPER_SCRIPT = "globalThis.__name = (target) => target;";
+
 /**
  * Serves dev/dist and launches Chromium for the duration of `callback`, which receives
  * `openPage(contextOptions?)`. Each page has its own empty storage, and resolves "/" to the preview.
@@ -19,6 +22,7 @@ export async function withPreviewBrowser(
     async function openPage(contextOptions) {
       const options = { ...CONTEXT_OPTIONS, baseURL: preview.url, ...contextOptions };
       const context = await browser.newContext(options);
+      await context.addInitScript(NAME_HELPER_SCRIPT);
       return context.newPage();
     }
     return await callback(openPage);
