@@ -20,7 +20,7 @@ export function PanelBoard({ accent, mainKey, secondaryKey, children }) {
       <Card accent={accent} style={[styles.panel, panel, { padding }]}>
         <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
       </Card>
-      <ActionKey {...secondaryKey} rect={secondary} />
+      {secondaryKey && <ActionKey {...secondaryKey} rect={secondary} />}
       <ActionKey tone="solid" accent={accent} {...mainKey} rect={main} />
       <QuickWords rects={geometry.quickWords} />
     </>

@@ -1,38 +1,25 @@
-import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 
 import { PanelBoard } from "@/components/exercise/PanelBoard";
 import { AppText } from "@/components/ui/AppText";
 import { joinSegments } from "@/domain/lessons/markedText";
 import { LINE_HEIGHT_RATIO } from "@/domain/lessons/textPages";
-import { useServices } from "@/hooks/useApp";
-import { useSpeakToggle } from "@/hooks/useSpeech";
+import { useReadAloud } from "@/hooks/useReadAloud";
 import { t } from "@/i18n";
 import { SPACING } from "@/theme/tokens";
 
 import { MarkedText } from "./MarkedText";
 
-const MESSAGE_ID = "read-step";
-
 /** One page of a read step, from `useReadingPages`. Reading aloud stops when the page changes. */
 export function ReadStep({ pages, pageIndex, fontSize, accent = "lessons", onNext }) {
-  const { speech } = useServices();
-  const { isSpeaking, toggleSpeech } = useSpeakToggle(MESSAGE_ID);
-  const text = joinSegments(pages[pageIndex]);
-
-  useEffect(
-    () => () => {
-      if (speech.getStatus().speakingMessageId === MESSAGE_ID) speech.stopSpeech();
-    },
-    [speech, text],
-  );
+  const { isSpeaking, toggleReading } = useReadAloud(joinSegments(pages[pageIndex]));
 
   const readKey = {
     id: "read-aloud",
     tone: "solid",
     icon: isSpeaking ? "stop" : "volume-high",
     label: t(isSpeaking ? "board.keys.quiet" : "board.readAloud"),
-    onSelect: () => toggleSpeech(text),
+    onSelect: toggleReading,
   };
   const nextKey = {
     id: "continue",
