@@ -2,7 +2,8 @@ import { getCacheUri } from "./files";
 
 const JPEG_QUALITY = 0.85;
 
-const createCacheUri = (suffix = "") => getCacheUri(`picked/${crypto.randomUUID()}${suffix}`);
+const createCacheUri = (suffix = "") =>
+  getCacheUri(`DocumentPicker/${crypto.randomUUID()}${suffix}`);
 
 /** Opens the browser's file chooser; resolves to null when the user cancels. */
 function chooseFile(attributes) {

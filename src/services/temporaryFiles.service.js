@@ -1,10 +1,22 @@
 const EXPORT_DIRECTORY = "exports";
-// Where expo-document-picker, expo-image-picker and expo-image-manipulator leave their copies.
-const PICKER_DIRECTORIES = ["DocumentPicker", "ImagePicker", "ImageManipulator"];
+export const RECOGNITION_DIRECTORY = "recognition";
+// Expo's picker and image libraries choose the capitalized names.
+const PHOTO_PICKER_DIRECTORY = "ImagePicker";
+const OTHER_DIRECTORIES = [
+  "DocumentPicker",
+  "ImageManipulator",
+  EXPORT_DIRECTORY,
+  RECOGNITION_DIRECTORY,
+];
 
 /** Owns the files in the cache that can hold a learner's data. */
 export function createTemporaryFileService({ adapters, systemSheets }) {
-  const { files, sharing } = adapters;
+  const { files, photos, sharing } = adapters;
+  let pendingPhoto = null;
+
+  async function removeDirectories(directories) {
+    for (const directory of directories) await files.remove(files.getCacheUri(directory));
+  }
 
   return {
     /**
@@ -18,11 +30,24 @@ export function createTemporaryFileService({ adapters, systemSheets }) {
       await systemSheets.present(() => sharing.shareFile(uri, { mimeType }));
     },
 
+    /** Returns, once, the photo of a pick during which Android ended the app, or null. */
+    async takePendingPhoto() {
+      const photo = pendingPhoto ?? (await photos.getPendingPhoto());
+      pendingPhoto = null;
+      return photo;
+    },
+
+    /** Deletes the files of earlier launches, except a photo that an editor can still recover. */
+    async deleteStaleFiles() {
+      await removeDirectories(OTHER_DIRECTORIES);
+      pendingPhoto ??= await photos.getPendingPhoto();
+      if (!pendingPhoto) await removeDirectories([PHOTO_PICKER_DIRECTORY]);
+    },
+
     /** Deletes every shared file and every copy that a picker has left. */
-    async deleteTemporaryFiles() {
-      for (const directory of [EXPORT_DIRECTORY, ...PICKER_DIRECTORIES]) {
-        await files.remove(files.getCacheUri(directory));
-      }
+    deleteTemporaryFiles() {
+      pendingPhoto = null;
+      return removeDirectories([...OTHER_DIRECTORIES, PHOTO_PICKER_DIRECTORY]);
     },
   };
 }

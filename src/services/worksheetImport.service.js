@@ -136,7 +136,7 @@ export function createWorksheetImportService(services) {
 
     /** Reads the photo of a pick during which Android closed the app, if there is one. */
     async importPendingPhoto({ onProgress } = {}) {
-      const original = await adapters.photos.getPendingPhoto();
+      const original = await services.temporaryFiles.takePendingPhoto();
       const photo = original && (await photos.convertPhoto(original.uri, RECOGNITION_SIZE_PX));
       return recognizePhoto(photo, onProgress);
     },

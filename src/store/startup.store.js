@@ -26,5 +26,12 @@ export function createStartupStore(services, { session, toast }) {
         toast.getState().showError(error, "common.errors.backupExclusionFailed");
       }
     },
+
+    /** File deletion blocks the thread, so call this once the first screen is visible. */
+    deleteStaleFiles() {
+      const showError = (error) =>
+        toast.getState().showError(error, "transfer.errors.cleanupFailed");
+      services.temporaryFiles.deleteStaleFiles().catch(showError);
+    },
   }));
 }

@@ -148,7 +148,7 @@ export async function addSampleLearner({ adapters, services }, options = {}) {
     board_settings: [{ learnerId, ...DEFAULT_BOARD_SETTINGS, ...settings }],
     scrap_entries: createRows(2, () => ({ learnerId, text, createdAt: TIMESTAMP })),
     pronunciations: createRows(1, () => ({ learnerId, word: "Siobhan", spokenAs: text })),
-    learned_words: [{ learnerId, previousWord: "like", word: text, useCount: 3 }],
+    learned_words: [{ learnerId, previousWord: text, word: "lava", useCount: 3 }],
     ...createBoardRecords(context),
     ...createLessonRecords(context),
     ...createPracticeRecords(context),

@@ -44,7 +44,10 @@ function TouchSurface({ children }) {
 
 /** Starts the app, and surrounds its routes with the theme, touch handling and failure screens. */
 export function AppShell({ children }) {
-  const { status, error, startApp } = useAppStore("startup", (startup) => startup);
+  const { status, error, startApp, deleteStaleFiles } = useAppStore(
+    "startup",
+    (startup) => startup,
+  );
   // If the fonts fail to load, the app starts in the system font.
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isStarted = status !== "loading" && (areFontsLoaded || fontError !== null);
@@ -54,8 +57,10 @@ export function AppShell({ children }) {
   }, [startApp]);
 
   useEffect(() => {
-    if (isStarted) SplashScreen.hideAsync();
-  }, [isStarted]);
+    if (!isStarted) return;
+    SplashScreen.hideAsync();
+    deleteStaleFiles();
+  }, [isStarted, deleteStaleFiles]);
 
   if (!isStarted) return null;
   return (

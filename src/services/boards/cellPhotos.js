@@ -8,12 +8,12 @@ import { PHOTO_DIRECTORY, STORED_PHOTO_SIZE_PX } from "../photos.service";
 const INTERRUPTED_EDIT_PATH = `${PHOTO_DIRECTORY}/interrupted-edit.json`;
 
 /** Android may end the app while the camera is open, so the edit is on disk for that time. */
-export function createCellPhotos({ adapters, photos }) {
+export function createCellPhotos({ adapters, photos, temporaryFiles }) {
   const { files } = adapters;
   const getEditUri = () => files.getDocumentUri(INTERRUPTED_EDIT_PATH);
 
   async function addPendingPhoto(board, position) {
-    const pendingPhoto = await adapters.photos.getPendingPhoto();
+    const pendingPhoto = await temporaryFiles.takePendingPhoto();
     if (!pendingPhoto) return board;
     const { uri } = await photos.convertPhoto(pendingPhoto.uri, STORED_PHOTO_SIZE_PX);
     return updateCell(board, position, { photoUri: await photos.storePhoto(uri), iconKey: null });

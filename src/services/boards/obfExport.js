@@ -4,8 +4,8 @@ import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import { listPhotoPaths } from "@/domain/boards/grid";
 import { writeObf } from "@/domain/boards/obf/writeObf";
 import { ICON_VIEW_BOX, getIcon } from "@/theme/icons";
+import { createFileName } from "@/utils/fileName";
 
-const EXPORT_DIRECTORY = "exports";
 const ICON_SIZE_PX = 256;
 const ICON_LICENSE = {
   type: "Apache-2.0",
@@ -33,14 +33,7 @@ function createCellImage(cell, base64ByPhotoPath) {
   return icon ? createIconImage(icon) : null;
 }
 
-function createFileName(boardName) {
-  const words = boardName.match(/[\p{L}\p{N}]+/gu) ?? ["board"];
-  return `${words.join("-")}.obf`;
-}
-
-export function createObfExport({ adapters, photos, systemSheets }) {
-  const { files, sharing } = adapters;
-
+export function createObfExport({ photos, temporaryFiles }) {
   return {
     /**
      * Opens the share sheet with `board` as one .obf file that embeds its pictures.
@@ -50,9 +43,9 @@ export function createObfExport({ adapters, photos, systemSheets }) {
       const photoPaths = listPhotoPaths(board);
       const base64ByPhotoPath = await photos.readPhotosAsBase64(photoPaths);
       const obf = writeObf(board, (cell) => createCellImage(cell, base64ByPhotoPath));
-      const uri = files.getCacheUri(`${EXPORT_DIRECTORY}/${createFileName(board.name)}`);
-      await files.writeBytes(uri, utf8fromStringLoose(JSON.stringify(obf, null, 2)));
-      await systemSheets.present(() => sharing.shareFile(uri, { mimeType: "application/json" }));
+      const bytes = utf8fromStringLoose(JSON.stringify(obf, null, 2));
+      const fileName = createFileName(board.name, "obf");
+      await temporaryFiles.shareBytes(fileName, bytes, { mimeType: "application/json" });
       return { missingPhotoCount: photoPaths.length - base64ByPhotoPath.size };
     },
   };

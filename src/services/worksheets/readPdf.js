@@ -7,6 +7,8 @@ import { chooseBetterText, needsRecognition } from "@/domain/worksheets/textLaye
 import { createAppError } from "@/utils/appError";
 import { openBridge } from "@/webview/bridge";
 
+import { RECOGNITION_DIRECTORY } from "../temporaryFiles.service";
+
 export const MAX_PDF_PAGE_COUNT = 20;
 /** The longer side of an image for recognition: about 220 dpi on Letter paper. */
 export const RECOGNITION_SIZE_PX = 2400;
@@ -40,7 +42,7 @@ async function readPage(adapters, request, pageNumber) {
   let text = layerText;
   if (needsRecognition(layerText, imageCoverage)) {
     const page = await request("renderPage", { pageNumber, maxSizePx: RECOGNITION_SIZE_PX });
-    const uri = files.getCacheUri(`pdf-page-${system.createId()}.jpg`);
+    const uri = files.getCacheUri(`${RECOGNITION_DIRECTORY}/${system.createId()}.jpg`);
     await files.writeBytes(uri, fromBase64(page.jpegBase64));
     text = chooseBetterText(layerText, await recognizeJpeg(adapters, uri, { isFirstPage }));
   }
