@@ -62,7 +62,7 @@ export function HoldTarget({ onHold, children, ...touchableProps }) {
 
   function endHold(event) {
     // After a completed hold, the sum under the finger must not receive the lift as a press.
-    if (event.nativeEvent.pageX !== undefined && !isTouchPress.current) event.preventDefault();
+    if (event.nativeEvent?.pageX !== undefined && !isTouchPress.current) event.preventDefault();
     setIsHolding(false);
   }
 
