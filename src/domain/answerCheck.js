@@ -61,14 +61,14 @@ export function isAnswerCorrect(typedText, acceptedAnswers) {
 
 /** Returns the length of the longest beginning of `typedText` that can still become an answer. */
 export function getCorrectLength(typedText, acceptedAnswers) {
+  if (checkAnswer(typedText, acceptedAnswers).isPrefix) return typedText.length;
   let length = 0;
-  while (
-    length < typedText.length &&
-    checkAnswer(typedText.slice(0, length + 1), acceptedAnswers).isPrefix
-  ) {
-    length += 1;
-  }
+  while (checkAnswer(typedText.slice(0, length + 1), acceptedAnswers).isPrefix) length += 1;
   return length;
+}
+
+function isCharacterTypeable(character) {
+  return [...keepComparedCharacters(character, false)].every(isTypeable);
 }
 
 /**
@@ -76,8 +76,7 @@ export function getCorrectLength(typedText, acceptedAnswers) {
  * @returns {?{ reason: "empty" | "untypeable", character?: string }}
  */
 export function findAnswerProblem(answer) {
-  const { expected } = parseAnswer(answer);
-  if (expected === "") return { reason: "empty" };
-  const character = [...expected].find((candidate) => !isTypeable(candidate));
+  if (parseAnswer(answer).expected === "") return { reason: "empty" };
+  const character = [...answer].find((candidate) => !isCharacterTypeable(candidate));
   return character ? { reason: "untypeable", character } : null;
 }

@@ -7,7 +7,7 @@ import { KeyButton } from "@/components/spelling/KeyButton";
 import { SpellingScreen } from "@/components/spelling/SpellingScreen";
 import { findPassage } from "@/domain/lessons/lesson";
 import { useServices, useStores } from "@/hooks/useApp";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useCloseExercise } from "@/hooks/useCloseExercise";
 import { useReadingPages } from "@/hooks/useReadingPages";
 import { useScreenSize } from "@/hooks/useScreenSize";
 import { useAutoReset, useStepThrottle } from "@/hooks/useStepNavigation";
@@ -40,7 +40,7 @@ export function LessonPlayer({ opened }) {
   // A rotation can leave fewer pages.
   const pageIndex = useStore(player, (state) => Math.min(state.pageIndex, pages.length - 1));
   const { isWide, isNarrow } = useScreenSize();
-  const closeLesson = useGoBack("/lessons");
+  const closeLesson = useCloseExercise("/lessons");
   const throttle = useStepThrottle();
 
   const goToNext = throttle(() =>

@@ -11,7 +11,7 @@ import { getHintLevel, ROUND_LENGTH } from "@/domain/practice/round";
 import { useAction } from "@/hooks/useAction";
 import { useServices, useSettings, useStores } from "@/hooks/useApp";
 import { useBoardGeometry } from "@/hooks/useBoardGeometry";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useCloseExercise } from "@/hooks/useCloseExercise";
 import { useAutoReset, useStepThrottle } from "@/hooks/useStepNavigation";
 import { t } from "@/i18n";
 import { createRoundPlayerStore } from "@/store/roundPlayer.store";
@@ -80,7 +80,7 @@ export function RoundPlayer({ initialRound }) {
   const [player] = useState(() => createRoundPlayerStore(initialRound, services, stores));
   const itemIndex = useStore(player, (state) => state.round.itemIndex);
   const question = useStore(player, (state) => state.question);
-  const closeRound = useGoBack("/practice");
+  const closeRound = useCloseExercise("/practice");
   const throttle = useStepThrottle();
   const goToNext = throttle(player.getState().advanceItem);
   const isOver = itemIndex === ROUND_LENGTH;

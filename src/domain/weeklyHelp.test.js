@@ -1,0 +1,17 @@
+import { summarizeWeeks } from "./weeklyHelp";
+
+test("counts each activity in its local week, which begins on Monday", () => {
+  const getTimestamp = (day, hour) => new Date(2027, 0, day, hour).toISOString();
+  const activities = [
+    { kind: "lesson", finishedAt: getTimestamp(10, 23), support: "high" },
+    { kind: "round", finishedAt: getTimestamp(11, 0), helped: 2 },
+    { kind: "lesson", finishedAt: getTimestamp(25, 0), support: "low" },
+  ];
+
+  const weeks = summarizeWeeks(activities, new Date(2027, 0, 13));
+
+  expect(weeks.slice(-2).map((week) => week.counts)).toEqual([
+    { none: 0, low: 0, high: 1, unhinted: 0, hinted: 0 },
+    { none: 0, low: 0, high: 0, unhinted: 3, hinted: 2 },
+  ]);
+});
