@@ -86,7 +86,7 @@ export function BoardCard({ board, onChange }) {
       openLabel={t("boards.list.openNamed", { name: board.name })}
       onOpen={openEditor}
     >
-      <Button isIconOnly icon="pencil-outline" label={editLabel} onPress={openEditor} />
+      <Button isIconOnly icon="create-outline" label={editLabel} onPress={openEditor} />
       <BoardMenu
         board={board}
         label={t("boards.list.moreNamed", { name: board.name })}

@@ -55,7 +55,7 @@ export function BoardMenu({ board, label, isUnsaved, onRename, onDuplicated, onD
   ];
   const items = [
     {
-      icon: "pencil-outline",
+      icon: "create-outline",
       label: t("boards.actions.rename"),
       onPress: () => setOpenSheet("rename"),
     },

@@ -66,7 +66,7 @@ export function CellPictureField({ cell, onChange, onAddPhoto }) {
       {openKind === "icon" && (
         <IconPicker label={cell.label} selectedKey={cell.iconKey} onSelect={selectIcon} />
       )}
-      {openKind === "photo" && <PhotoSourceButtons onSelectSource={addPhoto} />}
+      {openKind === "photo" && <PhotoSourceButtons fills onSelectSource={addPhoto} />}
       {openKind === "photo" && cell.photoUri && (
         <StoredPhoto
           path={cell.photoUri}

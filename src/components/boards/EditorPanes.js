@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   panelPane: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1 },
   gridRow: { flexGrow: 1, flexDirection: "row", gap: SPACING.lg },
-  sidePhoto: { flexGrow: 1, flexBasis: 40, alignSelf: "flex-start", height: 250 },
+  sidePhoto: { flexGrow: 1, flexBasis: 80 },
 });

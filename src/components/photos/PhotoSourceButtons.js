@@ -20,14 +20,16 @@ export function PhotoErrorBanner({ error }) {
 
 /**
  * "Take photo" and "Choose photo", followed by `children`, and the error of the last attempt.
+ * `fills` stretches the two buttons across the row.
  * @param {{ onSelectSource: (source: "camera" | "library") => Promise<void> }} props
  */
-export function PhotoSourceButtons({ onSelectSource, children }) {
+export function PhotoSourceButtons({ onSelectSource, fills, children }) {
   const [error, setError] = useState(null);
   const [selectSource, isBusy] = useAction((source) => {
     setError(null);
     return onSelectSource(source);
   }, setError);
+  const buttonStyle = fills && { flexGrow: 1 };
 
   return (
     <Column>
@@ -36,12 +38,14 @@ export function PhotoSourceButtons({ onSelectSource, children }) {
           icon="camera-outline"
           label={t("common.takePhoto")}
           isDisabled={isBusy}
+          style={buttonStyle}
           onPress={() => selectSource("camera")}
         />
         <Button
           icon="images-outline"
           label={t("common.choosePhoto")}
           isDisabled={isBusy}
+          style={buttonStyle}
           onPress={() => selectSource("library")}
         />
         {children}

@@ -22,7 +22,8 @@ export function createCellNotices(type, cells) {
   return cells.length === 0 ? [] : [{ type, labels: cells.map((cell) => cell.label) }];
 }
 
-function truncateText(text, maxLength) {
+/** Shortens `text`, which may be null, without splitting a surrogate pair. */
+export function truncateText(text, maxLength) {
   return text && text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, "");
 }
 

@@ -75,9 +75,9 @@ export function resizeGrid(grid, { rows, cols }) {
   return { ...grid, rows, cols, cells };
 }
 
-/** Replaces each run of whitespace in `text` with one space, and trims it. */
+/** Replaces each run of whitespace or control characters in `text` with one space, and trims it. */
 export function collapseWhitespace(text) {
-  return text.replace(/\s+/g, " ").trim();
+  return text.replace(/[\s\p{Cc}]+/gu, " ").trim();
 }
 
 /** Returns the grid as it is stored: whitespace collapsed, and blank cells removed. */

@@ -42,7 +42,7 @@ test.each([0, 11])("resizeGrid rejects %i rows", (rows) => {
 });
 
 test("normalizeGrid collapses whitespace and removes blank cells", () => {
-  const grid = normalizeGrid(buildGrid([[{ label: " ice  cream ", speakText: " " }, "  "]]));
+  const grid = normalizeGrid(buildGrid([[{ label: "\0 ice  cream ", speakText: " " }, "  "]]));
   expect(grid.cells).toEqual(buildGrid([["ice cream"]]).cells);
 });
 

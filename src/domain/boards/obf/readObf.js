@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { createCellNotices, fitGrid } from "../fitGrid";
+import { createCellNotices, fitGrid, truncateText } from "../fitGrid";
 import { MAX_BOARD_NAME_LENGTH, collapseWhitespace, createCell } from "../grid";
 
 const MAX_SOURCE_GRID_SIZE = 200;
@@ -108,7 +108,7 @@ export function readObf(json) {
   });
   const listKeptWith = (field) => keptButtons.filter((button) => button[field]);
   return {
-    name: collapseWhitespace(board.name ?? "").slice(0, MAX_BOARD_NAME_LENGTH),
+    name: truncateText(collapseWhitespace(board.name ?? ""), MAX_BOARD_NAME_LENGTH),
     grid,
     notices: [
       ...notices,
