@@ -4,9 +4,11 @@ import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/Flex";
+import { Icon } from "@/components/ui/Icon";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { useAppStore, useStores } from "@/hooks/useApp";
 import { useScreenSize } from "@/hooks/useScreenSize";
+import { useColors } from "@/hooks/useTheme";
 import { t } from "@/i18n";
 import { getErrorText } from "@/i18n/errorText";
 import { SPACING } from "@/theme/tokens";
@@ -33,6 +35,7 @@ export function DownloadRow({ voice }) {
   const { downloadVoice, cancelDownload } = useStores().voices.getState();
   const download = useAppStore("voices", (state) => state.downloadsById[voice.id]);
   const { isNarrow } = useScreenSize();
+  const { secondaryText } = useColors();
   const { name, description } = createPremiumOption(voice);
   const isDownloading = download?.percent !== undefined;
 
@@ -52,7 +55,8 @@ export function DownloadRow({ voice }) {
 
   return (
     <Column gap="xs">
-      <Row>
+      <Row style={styles.row}>
+        <Icon name="cloud-outline" color={secondaryText} />
         <Column fills gap={null} style={styles.text}>
           <AppText variant="strong">{name}</AppText>
           {isDownloading ? (
@@ -69,6 +73,8 @@ export function DownloadRow({ voice }) {
 }
 
 const styles = StyleSheet.create({
+  // Aligns the text with that of the ListRow in a VoiceRow.
+  row: { paddingLeft: 14 },
   text: { paddingVertical: SPACING.sm },
   progressBar: { flex: 1 },
 });

@@ -34,7 +34,7 @@ export function PronunciationCard({ entry, onEdit }) {
         <ListenButton messageId={`pronunciation:${id}`} text={word} style={styles.listenButton} />
         <Button
           isIconOnly
-          icon="pencil-outline"
+          icon="create-outline"
           label={t("voices.pronunciations.editWord", { word })}
           onPress={onEdit}
         />

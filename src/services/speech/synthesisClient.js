@@ -14,6 +14,7 @@ const LOAD_TIMEOUT_MS = 30_000;
  * @param {{ webViews: object, storage: object, manifest: object, onError: Function }} dependencies
  */
 export function createSynthesisClient({ webViews, storage, manifest, onError }) {
+  let pageLocation = null;
   let bridge = null;
   let loading = null;
   let previousRequest = Promise.resolve();
@@ -30,7 +31,7 @@ export function createSynthesisClient({ webViews, storage, manifest, onError }) 
     // A page that dies while loading is retried by the next utterance, which bounds the retries.
     const onTerminated = () => isLoaded && reloadPage();
     try {
-      const pageLocation = await storage.installEngine();
+      pageLocation ??= await storage.installEngine();
       if (isClosed) throw new Error(`The client of voice "${manifest.id}" is closed`);
       bridge = openBridge(webViews, { ...pageLocation, onTerminated });
       await bridge.request("loadVoice", { manifest }, { timeoutMs: LOAD_TIMEOUT_MS });
