@@ -1,7 +1,6 @@
 import { parseWorksheetText } from "@/domain/worksheetParser";
 import { createDraft } from "@/domain/worksheets/draft";
 import { findLimitProblems, MAX_TITLE_LENGTH } from "@/domain/worksheets/draftRules";
-import { hasLegibleText } from "@/domain/worksheets/textLayer";
 import { PAGE_BREAK } from "@/domain/worksheets/textLines";
 import { createAppError } from "@/utils/appError";
 
@@ -92,7 +91,6 @@ export function createWorksheetImportService(services) {
     if (!photo) return null;
     onProgress?.({});
     const text = await recognizeJpeg(adapters, photo.uri, { isFirstPage: true });
-    if (!hasLegibleText(text)) throw createImportError("noText");
     const notices = [{ code: "recognized" }];
     return parseImportedText(text + PAGE_BREAK, { source: "photo", notices });
   }
@@ -119,7 +117,6 @@ export function createWorksheetImportService(services) {
       async function readDocument({ uri, name }) {
         const pdf = await readPdf(services, uri, { signal, onProgress });
         if (!pdf) return null;
-        if (!hasLegibleText(pdf.text)) throw createImportError("noText");
         const notices = listPdfNotices(pdf);
         return parseImportedText(pdf.text, { source: "pdf", fileName: name, notices });
       }

@@ -18,7 +18,8 @@ a) the moon
 b) the sun *
 3. Think about a rainy day at school. Why does rain matter to you, and what would change in your town if it stopped?`;
 
-const waitForReview = (page) => page.getByText("Check the questions").waitFor({ timeout: 90_000 });
+const waitForReview = (page) =>
+  page.getByText("Check the questions", { exact: true }).waitFor({ timeout: 90_000 });
 
 export default {
   async list({ page, capture }) {

@@ -19,7 +19,7 @@ export function ImportProgress({ progress, onCancel }) {
     <Card accent="worksheets">
       <Row wraps>
         <ActivityIndicator aria-hidden color={colors.accents.worksheets.line} />
-        <AppText variant="heading" aria-live="polite" style={styles.label}>
+        <AppText variant="strong" aria-live="polite" style={styles.label}>
           {label}
         </AppText>
         <Button label={t("common.cancel")} onPress={onCancel} />

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
@@ -26,11 +26,18 @@ function PromptField(fieldProps) {
 
 /** One question of the review. It is memoized, so that a keystroke renders only its own card. */
 export const QuestionCard = memo(function QuestionCard(props) {
-  const { question, index, isPractice, promptError, expectedError, isNew } = props;
-  const { onChange, onOpenMenu, onBlur } = props;
+  const { question, index, isPractice, promptError, expectedError, needsFocus } = props;
+  const { onChange, onOpenMenu, onFocused } = props;
   const number = index + 1;
   const label = t("worksheets.review.question", { number });
   const character = isPractice && findAnswerProblem(question.expected)?.character;
+  const promptRef = useRef(null);
+
+  useEffect(() => {
+    if (!needsFocus) return;
+    promptRef.current.focus();
+    onFocused();
+  }, [needsFocus, onFocused]);
 
   return (
     <Card style={styles.card}>
@@ -50,8 +57,7 @@ export const QuestionCard = memo(function QuestionCard(props) {
         placeholder={t("worksheets.review.promptPlaceholder")}
         value={question.prompt}
         error={promptError}
-        autoFocus={isNew}
-        onBlur={() => onBlur(question.key)}
+        ref={promptRef}
         onChangeText={(prompt) => onChange(index, { prompt })}
       />
       <TextField

@@ -39,39 +39,41 @@ export function QuestionList({ ref, editor, header, canAddPage }) {
   const { pagePadding } = useScreenSize();
   const listRef = useRef(null);
   const [menuIndex, setMenuIndex] = useState(null);
-  const [newQuestionKey, setNewQuestionKey] = useState(null);
+  // The card with this key takes the focus, and so scrolls into view, as soon as it is mounted.
+  const [focusKey, setFocusKey] = useState(null);
 
   useImperativeHandle(ref, () => ({
     showProblem({ index }) {
-      if (index === undefined) listRef.current.scrollToOffset({ offset: 0 });
-      else listRef.current.scrollToIndex({ index });
+      if (index === undefined) {
+        listRef.current.scrollToOffset({ offset: 0 });
+        return;
+      }
+      listRef.current.scrollToIndex({ index, animated: false });
+      setFocusKey(draft.questions[index].key);
     },
   }));
 
   function insertQuestion(index) {
-    setNewQuestionKey(draft.nextKey);
+    setFocusKey(draft.nextKey);
     editDraft(drafts.insertQuestion, index);
   }
 
   const changeQuestion = useLatestCallback((index, changes) =>
     editDraft(drafts.updateQuestion, index, changes),
   );
-  // A card that scrolls out of the window is unmounted, and must not take the focus again.
-  const clearNewQuestion = useLatestCallback((key) =>
-    setNewQuestionKey((currentKey) => (currentKey === key ? null : currentKey)),
-  );
+  const clearFocusKey = useLatestCallback(() => setFocusKey(null));
 
   const renderQuestion = ({ item, index }) => (
     <QuestionCard
       question={item}
       index={index}
       isPractice={draft.mode === "practice"}
-      isNew={item.key === newQuestionKey}
+      needsFocus={item.key === focusKey}
       promptError={getProblemText("prompt", index)}
       expectedError={getProblemText("expected", index)}
       onChange={changeQuestion}
       onOpenMenu={setMenuIndex}
-      onBlur={clearNewQuestion}
+      onFocused={clearFocusKey}
     />
   );
   const footer = (
@@ -96,12 +98,15 @@ export function QuestionList({ ref, editor, header, canAddPage }) {
         ListEmptyComponent={<NoQuestions editor={editor} />}
         ListFooterComponent={footer}
         initialNumToRender={6}
-        windowSize={5}
+        windowSize={9}
         // Android drops the focus of an input that is clipped.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         onScrollToIndexFailed={({ index, averageItemLength }) =>
-          listRef.current.scrollToOffset({ offset: index * (averageItemLength + SPACING.md) })
+          listRef.current.scrollToOffset({
+            offset: index * (averageItemLength + SPACING.md),
+            animated: false,
+          })
         }
         contentContainerStyle={[styles.content, { padding: pagePadding }]}
       />

@@ -74,7 +74,7 @@ export function mergeWithNextQuestion(draft, index) {
   const [first, second] = draft.questions.slice(index, index + 2);
   const prompt = joinTexts([first.prompt, second.prompt], "\n");
   const expected = joinTexts([first.expected, second.expected], ", ");
-  return spliceQuestions(draft, index, 2, [{ ...first, prompt, expected }]);
+  return spliceQuestions(draft, index, 2, [{ id: first.id, prompt, expected }]);
 }
 
 /**
@@ -97,9 +97,9 @@ export function listPromptParts(prompt) {
 
 /** Splits the prompt before the character at `offset`. The answer follows the second part. */
 export function splitQuestion(draft, index, offset) {
-  const { prompt, expected, ...identity } = draft.questions[index];
+  const { id, prompt, expected } = draft.questions[index];
   return spliceQuestions(draft, index, 1, [
-    { ...identity, prompt: prompt.slice(0, offset).trim() },
+    { id, prompt: prompt.slice(0, offset).trim() },
     { prompt: prompt.slice(offset).trim(), expected },
   ]);
 }

@@ -3,6 +3,8 @@ import { classifyLine } from "./lineMarkers";
 const NUMBER_MARKER = /(\s{1,3})\(?(\d{1,3})(?:\.?\)|\.(?!\d))(?=\s{0,3}\S)/g;
 const KEY_NUMBER_MARKER = /(\s{1,3})\(?(\d{1,3})(?:\.?\)|[.:](?!\d)|-(?=\p{L}))(?=\s{0,3}\S)/gu;
 const LETTER_MARKER = /(^|\s{1,3})\*?\(?([a-h])[.)](?=\s)/gi;
+// A quick test that rules out most lines.
+const INNER_MARKER = /\s\*?\(?(?:\d{1,3}|[a-h])[-.):]/i;
 
 function isWideGap(whitespace) {
   return whitespace.length > 1 || whitespace === "\t";
@@ -61,9 +63,10 @@ function splitLetteredItems(text) {
  * @param {{ isAnswerKey: boolean }} options
  */
 export function splitInlineLists(lines, { isAnswerKey }) {
-  return lines.flatMap((line) =>
-    splitNumberedItems(line.text, isAnswerKey)
+  return lines.flatMap((line) => {
+    if (!INNER_MARKER.test(line.text)) return [line];
+    return splitNumberedItems(line.text, isAnswerKey)
       .flatMap(splitLetteredItems)
-      .map((text, index) => ({ text, followsEmptyLine: index === 0 && line.followsEmptyLine })),
-  );
+      .map((text, index) => ({ text, followsEmptyLine: index === 0 && line.followsEmptyLine }));
+  });
 }

@@ -7,6 +7,7 @@ import { collapseWhitespace } from "./textLines";
 
 const DELIMITERS = ["\t", "|", ";", ","];
 const PROMPT_HEADER = /^(?:questions?(?: text)?|prompts?|problems?|clues?|q)$/i;
+const HEADER_WORD = /\b(?:question|prompt|problem|clue|q\b)/i;
 const ANSWER_HEADER = /^(?:(?:correct|expected) )?(?:answers?|solutions?|expected|a)$/i;
 const CHOICE_HEADER = /^(?:(?:choice|option) [a-h1-8]|[a-h])$/i;
 const NUMBER_CELL = /^\(?\d{1,3}[.)]?$/;
@@ -88,11 +89,18 @@ function readTableWithoutHeader(allRows, delimiter) {
  * @returns {{ leadingText: string, questions: object[] } | null} Null if `text` is not a table.
  */
 export function readQuestionTable(text) {
+  const lines = text.split("\n").filter((line) => line.trim() !== "");
+  const hasHeader = lines.slice(0, MAX_HEADER_ROW_INDEX).some((line) => HEADER_WORD.test(line));
+  const couldSeparateColumns = (delimiter) =>
+    hasHeader || lines.filter((line) => line.includes(delimiter)).length >= lines.length / 3;
+
   for (const delimiter of DELIMITERS.filter((candidate) => text.includes(candidate))) {
+    if (!couldSeparateColumns(delimiter)) continue;
     const rows = readRows(text, delimiter);
     const table = readTableWithHeader(rows) ?? readTableWithoutHeader(rows, delimiter);
     if (table) return table;
   }
+  if (!hasHeader) return null;
   // A table in a PDF has gaps between its columns. So do other lines, so it needs its header.
   return readTableWithHeader(readRows(text.replace(/ {3,}/g, "\t"), "\t"));
 }

@@ -2,6 +2,9 @@
 const MIN_SCAN_COVERAGE = 0.25;
 const MAX_STAMP_CHARACTER_COUNT = 200;
 const MIN_RECOGNITION_GAIN = 1.5;
+// Of all letters, the share that is in words of three letters or more.
+const MIN_WORD_SHARE = 0.5;
+const MIN_WORD_LETTER_COUNT = 6;
 
 function countMatches(text, pattern) {
   return text.match(pattern)?.length ?? 0;
@@ -30,7 +33,14 @@ export function chooseBetterText(layerText, recognizedText) {
   return countLegibleCharacters(recognizedText) > minRecognizedCount ? recognizedText : layerText;
 }
 
-/** Whether `text` has a word or a sum. A picture without text is recognized as stray marks. */
-export function hasLegibleText(text) {
-  return /\p{L}{3}|\d ?[-+−×x÷=] ?\d/u.test(text);
+/** Whether recognized `text` is words, sums or a list. A picture is recognized as stray letters. */
+export function isLegibleText(text) {
+  const hasSum = /\d\s*[-+−×x÷=]\s*[\d_]/.test(text);
+  const hasNumberedList = countMatches(text, /^\d{1,3}[.)] /gm) > 1;
+  const wordLetterCount = (text.match(/\p{L}{3,}/gu) ?? []).join("").length;
+  const minLetterCount = Math.max(
+    MIN_WORD_LETTER_COUNT,
+    MIN_WORD_SHARE * countMatches(text, /\p{L}/gu),
+  );
+  return hasSum || hasNumberedList || wordLetterCount >= minLetterCount;
 }

@@ -1,4 +1,4 @@
-import { chooseBetterText, needsRecognition } from "./textLayer";
+import { chooseBetterText, isLegibleText, needsRecognition } from "./textLayer";
 
 test.each([
   ["has no text", "", 0, true],
@@ -12,4 +12,14 @@ test.each([
 
 test("keeps the text layer when recognition finds no more", () => {
   expect(chooseBetterText("1. Why?", "l. Whv?")).toBe("1. Why?");
+});
+
+test.each([
+  ["Fae DE\nn nN\n72 ra", false],
+  ["1. a\n2. c", true],
+  ["cat\ndog", true],
+  ["1. Is it a cat or an ox?\n2. Where does it sleep?", true],
+  ["1) 23\n+ 14", true],
+])("decides whether the recognized text %j is legible", (text, expected) => {
+  expect(isLegibleText(text)).toBe(expected);
 });

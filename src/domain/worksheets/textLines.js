@@ -3,6 +3,8 @@ export const BLANK = "____";
 /** A horizontal gap wider than a word space. */
 export const WIDE_GAP = "   ";
 export const PAGE_BREAK = "\f";
+// Any whitespace but a single space, which is most of it and needs no replacement.
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 
 /**
  * @typedef {object} Line
@@ -35,7 +37,7 @@ function normalizeLine(text) {
     .replace(/\*\*([^*]{1,300})\*\*/g, "$1")
     .replace(/[.…]{5,}|…{2,}/g, BLANK)
     .replace(/_{3,}/g, BLANK)
-    .replace(/\s+/g, normalizeWhitespace)
+    .replace(IRREGULAR_WHITESPACE, normalizeWhitespace)
     .trim();
 }
 
@@ -52,5 +54,5 @@ export function splitLines(pageText) {
 
 /** Returns `text` with each run of whitespace as one space. */
 export function collapseWhitespace(text) {
-  return text.replace(/\s+/g, " ").trim();
+  return text.replace(IRREGULAR_WHITESPACE, " ").trim();
 }

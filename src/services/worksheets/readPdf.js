@@ -3,7 +3,7 @@ import { fromBase64 } from "@exodus/bytes/base64.js";
 import { arrangeFragments } from "@/domain/worksheets/readingOrder";
 import { arrangeRecognizedLines } from "@/domain/worksheets/recognizedText";
 import { PAGE_BREAK } from "@/domain/worksheets/textLines";
-import { chooseBetterText, needsRecognition } from "@/domain/worksheets/textLayer";
+import { chooseBetterText, isLegibleText, needsRecognition } from "@/domain/worksheets/textLayer";
 import { createAppError } from "@/utils/appError";
 import { openBridge } from "@/webview/bridge";
 
@@ -22,11 +22,12 @@ const ERROR_CODES = {
   TerminatedError: "pdfStopped",
 };
 
-/** Returns the text of a JPEG in reading order, and deletes the file. */
+/** Returns the text of a JPEG in reading order ("" for a picture), and deletes the file. */
 export async function recognizeJpeg({ files, textRecognition }, uri, options) {
   try {
     const { lines } = await textRecognition.recognizeText(uri);
-    return arrangeRecognizedLines(lines, options);
+    const text = arrangeRecognizedLines(lines, options);
+    return isLegibleText(text) ? text : "";
   } catch (cause) {
     throw createAppError("worksheets.errors.recognitionFailed", "recognizeText failed", { cause });
   } finally {
