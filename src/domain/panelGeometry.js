@@ -1,15 +1,16 @@
-import { mergeRects } from "./rectangles";
+import { createEqualShares, mergeRects, splitIntoRows } from "./rectangles";
 
 function arrangePanel(geometry) {
-  const { grid, speak, topRow, expandedMessage, primary, clear, space, backspace } = geometry;
+  const { grid, speak, topRow, gap, primary, clear, space, backspace } = geometry;
   const hasSideColumns = speak.left >= grid.left + grid.width;
   if (hasSideColumns) {
     return { panel: mergeRects(topRow, grid), secondary: primary, main: mergeRects(speak, clear) };
   }
   const isGridBesideMessage = grid.left >= speak.left + speak.width;
   if (isGridBesideMessage) {
-    const secondary = mergeRects(expandedMessage, speak);
-    return { panel: grid, secondary, main: mergeRects(clear, backspace) };
+    const keyArea = mergeRects(topRow, backspace);
+    const [secondary, main] = splitIntoRows(keyArea, createEqualShares(2), gap);
+    return { panel: grid, secondary, main };
   }
   return {
     panel: mergeRects(topRow, grid),

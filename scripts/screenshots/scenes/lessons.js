@@ -101,7 +101,7 @@ export default {
     await capture("practice-summary");
     await tapStepKey(page, "close");
     await passGate(page, getButton(page, "Edit Places I Like"));
-    await page.getByLabel("Words").waitFor();
+    await page.getByLabel("Words", { exact: true }).waitFor();
     await capture("prompt-set-editor");
   },
 

@@ -12,6 +12,14 @@ test("line breaks use up a page", () => {
   expect(paginateText("a\nb\nc\nd\ne", BOX, [20]).pages).toHaveLength(2);
 });
 
+test("a page ends with a sentence", () => {
+  const text = "The cat sat on the mat and slept. ".repeat(6);
+
+  const [firstPage] = paginateText(text, BOX, [20]).pages;
+
+  expect(text.slice(0, firstPage.endIndex)).toMatch(/slept\. $/);
+});
+
 test("the pages hold every character once", () => {
   const texts = fc.string({ unit: fc.constantFrom(..."aW \n😀"), minLength: 1, size: "large" });
   const property = fc.property(texts, (text) => {
