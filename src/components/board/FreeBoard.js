@@ -1,26 +1,17 @@
 import { SpellingBoard } from "@/components/spelling/SpellingBoard";
-import { useAction } from "@/hooks/useAction";
-import { useAppStore, useLearner, useServices, useSettings, useToast } from "@/hooks/useApp";
+import { useAppStore, useSettings } from "@/hooks/useApp";
 import { usePrediction } from "@/hooks/usePrediction";
+import { useSaveToScrapbook } from "@/hooks/useSaveToScrapbook";
 import { t } from "@/i18n";
 
 import { SuggestionRow } from "./SuggestionRow";
 
 /** The learner's own message, on the Board tab and behind Talk. */
 export function FreeBoard() {
-  const { scrapbook } = useServices();
-  const { showToast } = useToast();
-  const learner = useLearner();
   const composer = useAppStore("session", (session) => session.composer);
   const { wordPrediction } = useSettings();
   const { predictorQuery, learnSpokenText } = usePrediction(composer);
-
-  const [saveMessage] = useAction(async () => {
-    const { text } = composer.getState();
-    if (text.trim() === "") return showToast(t("board.nothingToSave"), { tone: "info" });
-    await scrapbook.addEntry(learner.id, text);
-    showToast(t("board.saved"));
-  });
+  const saveMessage = useSaveToScrapbook(composer);
 
   const saveKey = {
     id: "save",

@@ -3,22 +3,13 @@ import { useState } from "react";
 import { QuestionBoard } from "@/components/exercise/QuestionBoard";
 import { KeyButton } from "@/components/spelling/KeyButton";
 import { FullTextSheet } from "@/components/spelling/PromptRow";
-import { useAction } from "@/hooks/useAction";
-import { useLearner, useServices, useSettings, useToast } from "@/hooks/useApp";
+import { useSettings } from "@/hooks/useApp";
 import { useBoardGeometry } from "@/hooks/useBoardGeometry";
+import { useSaveToScrapbook } from "@/hooks/useSaveToScrapbook";
 import { t } from "@/i18n";
 
 function SaveAnswerKey({ composer, isIconOnly }) {
-  const { scrapbook } = useServices();
-  const { showToast } = useToast();
-  const learner = useLearner();
-
-  const [saveAnswer] = useAction(async () => {
-    const { text } = composer.getState();
-    if (text.trim() === "") return showToast(t("board.nothingToSave"), { tone: "info" });
-    await scrapbook.addEntry(learner.id, text);
-    showToast(t("board.saved"));
-  });
+  const saveAnswer = useSaveToScrapbook(composer);
 
   return (
     <KeyButton
