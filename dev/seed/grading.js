@@ -1,6 +1,7 @@
 import { subDays } from "date-fns/subDays";
 
-import { updateAttempt } from "@/db/attempts.repository";
+import { insertAttempt } from "@/db/attempts.repository";
+import { calculateScorePercent } from "@/domain/grading/scoring";
 
 const WORKSHEET_TEXTS = {
   water: `The Water Cycle
@@ -60,24 +61,29 @@ const SAM_ATTEMPTS = [
   { name: "water", daysAgo: 0, texts: "RAIN|THE SUN|EVAPRATION|LAKES" },
 ];
 
-async function addAttempt({ attempts, grading, database }, learnerId, worksheetId, sample) {
+async function addAttempt({ attempts, database }, learnerId, worksheetId, sample) {
   const { daysAgo, texts, marks = "", help = null, comment } = sample;
   const attempt = await attempts.openAttempt(learnerId, worksheetId);
-  await attempts.submitAttempt(attempt, texts.split("|"));
-  for (const [index, initial] of [...marks].entries()) {
-    await grading.setMarks(attempt.id, [attempt.answers[index].id], MARKS_BY_INITIAL[initial]);
-  }
-  if (comment) await grading.setComment(attempt.answers[2].id, comment);
+  const answers = texts.split("|").map((text, index) => ({
+    ...attempt.answers[index],
+    text,
+    mark: MARKS_BY_INITIAL[marks[index]] ?? null,
+    comment: index === 2 ? comment : null,
+  }));
   const timestamp = subDays(new Date(), daysAgo).toISOString();
-  await updateAttempt(database, attempt.id, {
+  await insertAttempt(database, {
+    ...attempt,
+    answers,
+    state: marks ? "marked" : "submitted",
     startedAt: timestamp,
     submittedAt: timestamp,
     markedAt: marks ? timestamp : null,
+    scorePct: calculateScorePercent(answers),
     adultHelp: help,
   });
 }
 
-/** Gives Sam seven weeks of graded work with three attempts to mark, and Noor one marked and one to mark. */
+/** Sam gets seven weeks of work with three attempts to mark, and Noor one to mark. */
 export async function seedGrading(services, { Sam, Noor }) {
   const { worksheets, worksheetImport } = services;
   async function addWorksheet(learner, text) {

@@ -26,13 +26,15 @@ const WORKSHEET_HEADINGS = [
 
 const formatDate = (timestamp) => format(parseISO(timestamp), "MMM d, yyyy");
 
+function formatPeriod(attempts) {
+  const [first, last] = [attempts.at(-1), attempts[0]].map(({ submittedAt }) =>
+    formatDate(submittedAt),
+  );
+  return t(first === last ? "grading.report.day" : "grading.report.period", { first, last });
+}
+
 function renderHeader(learner, attempts, printedAt) {
-  const period =
-    attempts.length > 0 &&
-    t("grading.report.period", {
-      first: formatDate(attempts.at(-1).submittedAt),
-      last: formatDate(attempts[0].submittedAt),
-    });
+  const period = attempts.length > 0 && formatPeriod(attempts);
   return html`<header>
     <div>
       <p class="label">${t("common.appName")} · ${t("grading.report.title")}</p>

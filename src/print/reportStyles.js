@@ -81,7 +81,7 @@ export const REPORT_STYLES = html`<style>
   }
   th,
   td {
-    padding: 4pt 0 4pt 14pt;
+    padding: 2.5pt 0 2.5pt 14pt;
     text-align: left;
     vertical-align: top;
     white-space: nowrap;

@@ -1,8 +1,4 @@
-import {
-  calculateScoreChart,
-  CHART_FONT_SIZE,
-  TREND_WINDOW_SIZE,
-} from "@/domain/grading/scoreChart";
+import { calculateScoreChart, CHART_FONT_SIZE } from "@/domain/grading/scoreChart";
 import { t } from "@/i18n";
 import { describeScoreChart } from "@/i18n/attemptText";
 import { LIGHT_COLORS } from "@/theme/colors";
@@ -51,5 +47,5 @@ export function renderScoreChart(markedAttempts) {
       ${chart.linePath && renderLine(chart)} ${renderMarkers(chart)}
     </svg>
     ${markedAttempts.length === 0 && html`<p class="note">${t("grading.chart.empty")}</p>`}
-    ${chart.isTrend && html`<p class="note">${t("grading.chart.trend", { count: TREND_WINDOW_SIZE })}</p>`}`;
+    ${chart.isTrend && html`<p class="note">${t("grading.chart.trend", { count: chart.trendWindowSize })}</p>`}`;
 }

@@ -13,7 +13,7 @@ import { useSettings } from "@/hooks/useApp";
 import { useScreenSize } from "@/hooks/useScreenSize";
 import { useColors } from "@/hooks/useTheme";
 import { t } from "@/i18n";
-import { SPACING } from "@/theme/tokens";
+import { FONTS, SPACING } from "@/theme/tokens";
 
 import { MarkButtons } from "./MarkButtons";
 
@@ -49,6 +49,7 @@ function AnswerText({ answer }) {
 /** One question with its answer. With `canMark` it has the marks and the comment button. */
 export function AnswerCard({ answer, number, canMark, onMark, onEditComment }) {
   const { isNarrow } = useScreenSize();
+  const colors = useColors();
   const marks = canMark && (
     <MarkButtons number={number} value={answer.mark} isCompact={isNarrow} onChange={onMark} />
   );
@@ -62,7 +63,16 @@ export function AnswerCard({ answer, number, canMark, onMark, onEditComment }) {
   );
   return (
     <Card style={styles.card}>
-      <AppText variant="secondary">{`${number}. ${answer.prompt}`}</AppText>
+      <Row gap="sm" style={styles.question}>
+        <AppText
+          variant="secondary"
+          color={colors.text}
+          style={styles.number}
+        >{`${number}.`}</AppText>
+        <AppText variant="secondary" style={styles.shrinking}>
+          {answer.prompt}
+        </AppText>
+      </Row>
       <Row wraps={!isNarrow} gap="sm">
         <AnswerText answer={answer} />
         <Row gap="sm" style={styles.controls}>
@@ -83,6 +93,8 @@ export function AnswerCard({ answer, number, canMark, onMark, onEditComment }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  question: { alignItems: "flex-start" },
+  number: { fontFamily: FONTS.bold },
   answer: { flexGrow: 1, flexShrink: 1, flexBasis: 240, minWidth: 0 },
   controls: { maxWidth: "100%" },
   shrinking: { flexShrink: 1 },

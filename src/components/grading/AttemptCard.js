@@ -36,5 +36,5 @@ export function AttemptCard(props) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center" },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

@@ -38,7 +38,7 @@ export function AttemptMarker({ attempt, actions, nextButton }) {
       onEditComment={() => setCommentIndex(index)}
     />
   );
-  const paddingY = isShort ? SPACING.sm : pagePadding;
+  const paddingY = isShort ? SPACING.sm : SPACING.lg;
 
   return (
     <Column fills gap={null} style={styles.pane}>
@@ -55,7 +55,7 @@ export function AttemptMarker({ attempt, actions, nextButton }) {
         contentContainerStyle={[styles.list, { paddingHorizontal: pagePadding }]}
       />
       {(canMark || nextButton) && (
-        <Column style={{ paddingHorizontal: pagePadding, paddingBottom: paddingY }}>
+        <Column style={[styles.total, { paddingHorizontal: pagePadding, paddingBottom: paddingY }]}>
           <ScoreTotal attempt={attempt}>{nextButton}</ScoreTotal>
         </Column>
       )}
@@ -73,5 +73,6 @@ export function AttemptMarker({ attempt, actions, nextButton }) {
 
 const styles = StyleSheet.create({
   pane: { alignSelf: "center", width: "100%", maxWidth: 980 },
+  total: { paddingTop: SPACING.sm },
   list: { gap: SPACING.md, paddingVertical: SPACING.md },
 });

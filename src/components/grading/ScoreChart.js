@@ -4,11 +4,7 @@ import Svg, { Line, Path, Text } from "react-native-svg";
 
 import { AppText } from "@/components/ui/AppText";
 import { SectionCard } from "@/components/ui/Card";
-import {
-  calculateScoreChart,
-  CHART_FONT_SIZE,
-  TREND_WINDOW_SIZE,
-} from "@/domain/grading/scoreChart";
+import { calculateScoreChart, CHART_FONT_SIZE } from "@/domain/grading/scoreChart";
 import { useColors } from "@/hooks/useTheme";
 import { t } from "@/i18n";
 import { describeScoreChart } from "@/i18n/attemptText";
@@ -79,7 +75,7 @@ export function ScoreChart({ markedAttempts }) {
       </View>
       {chart.isTrend && (
         <AppText variant="secondary">
-          {t("grading.chart.trend", { count: TREND_WINDOW_SIZE })}
+          {t("grading.chart.trend", { count: chart.trendWindowSize })}
         </AppText>
       )}
     </SectionCard>

@@ -37,12 +37,14 @@ function summarizeHistory(attempts) {
  * Summarizes one learner's graded attempts. Only marked attempts that are not voided have a score.
  * @param {object[]} attempts Newest first.
  * @returns {{ rows: object[], markedAttempts: object[], waitingCount: number, averagePercent: ?number }}
- *   One row per worksheet, most recently used first. `markedAttempts` are oldest first.
+ *   One row per worksheet, in the order of its `shownAttempt`. `markedAttempts` are oldest first.
  */
 export function summarizeGradebook(attempts) {
   const markedAttempts = filterByStatus(attempts, "marked").reverse();
+  const rows = groupByHistory(attempts).map(summarizeHistory);
+  const rowsByAttempt = new Map(rows.map((row) => [row.shownAttempt, row]));
   return {
-    rows: groupByHistory(attempts).map(summarizeHistory),
+    rows: attempts.flatMap((attempt) => rowsByAttempt.get(attempt) ?? []),
     markedAttempts,
     waitingCount: filterByStatus(attempts, "submitted").length,
     averagePercent: calculateAveragePercent(markedAttempts),

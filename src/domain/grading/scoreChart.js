@@ -3,11 +3,11 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
 export const CHART_FONT_SIZE = 14;
-export const TREND_WINDOW_SIZE = 9;
 
 const PADDING = { top: 14, right: 4, bottom: 30, left: 48 };
 const GRID_PERCENTS = [0, 50, 100];
 const MIN_MARKER_SPACING = 18;
+const ATTEMPTS_PER_TREND_RADIUS = 16;
 const DATE_FORMATS = {
   withinYear: { pattern: "MMM d", width: 56 },
   acrossYears: { pattern: "MMM d, yyyy", width: 92 },
@@ -16,8 +16,7 @@ const DATE_FORMATS = {
 const roundCoordinate = (value) => Math.round(value * 10) / 10;
 
 /** A centered moving average, whose window is cut off at both ends. */
-function smoothScores(scores) {
-  const radius = (TREND_WINDOW_SIZE - 1) / 2;
+function smoothScores(scores, radius) {
   return scores.map((_, index) => {
     const neighbors = scores.slice(Math.max(0, index - radius), index + radius + 1);
     return neighbors.reduce((sum, score) => sum + score, 0) / neighbors.length;
@@ -72,12 +71,14 @@ export function calculateScoreChart(attempts, { width, height }) {
 
   const scores = attempts.map(({ scorePct }) => scorePct);
   const markers = scores.map(toPoint);
-  const linePoints = isTrend ? smoothScores(scores).map(toPoint) : markers;
+  const trendRadius = Math.ceil(scores.length / ATTEMPTS_PER_TREND_RADIUS);
+  const linePoints = isTrend ? smoothScores(scores, trendRadius).map(toPoint) : markers;
   const linePath =
     markers.length > 1 ? `M${linePoints.map(({ x, y }) => `${x} ${y}`).join("L")}` : null;
 
   return {
     isTrend,
+    trendWindowSize: 2 * trendRadius + 1,
     markers,
     markerPath: createCirclesPath(markers, isTrend ? 2.5 : 6),
     linePath,
