@@ -1,10 +1,11 @@
 import { applySuggestion } from "@/domain/prediction/words";
+import { removeAccents } from "@/domain/text";
 
 const SLOT_COUNT = 5;
 
 /** Returns the messages of `text`, one a line, as lowercase letters, apostrophes and spaces. */
 export function parseMessages(text) {
-  return text
+  return removeAccents(text)
     .toLowerCase()
     .replace(/[‘’]/g, "'")
     .split(/[\r\n]+/)

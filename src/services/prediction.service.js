@@ -1,5 +1,5 @@
 import * as predictionRepository from "@/db/prediction.repository";
-import { countAddedWordPairs, countWordPairs } from "@/domain/prediction/learnedModel";
+import { countAddedWordPairs, countPromptPairs } from "@/domain/prediction/learnedModel";
 import { createPredictor } from "@/domain/prediction/predictor";
 import { openTable } from "@/domain/prediction/table";
 
@@ -27,7 +27,7 @@ export function createPredictionService({ adapters, database }) {
         predictionRepository.listWordPairs(database, learnerId),
         predictionRepository.listPromptItems(database, learnerId),
       ]);
-      const promptPairs = countWordPairs(promptItems.join("\n"));
+      const promptPairs = countPromptPairs(promptItems);
       return createPredictor(builtInTable, [...spokenPairs, ...promptPairs]);
     },
 

@@ -3,10 +3,13 @@ import { isSuggestible, SENTENCE_START, splitSentences } from "./words";
 // The table has weight 1. A learned distribution approaches `maxWeight`, and has half of it after
 // `halfCount` uses.
 const WORD_WEIGHTING = { maxWeight: 0.3, halfCount: 300 };
-const PAIR_WEIGHTING = { maxWeight: 1.5, halfCount: 10 };
+const PAIR_WEIGHTING = { maxWeight: 1.5, halfCount: 20 };
 
-/** The previous word of a word that follows a number, which is never stored. */
-export const AFTER_NUMBER = "#";
+// An adult chose a prompt word, so it counts as several uses.
+const PROMPT_USE_COUNT = 3;
+
+/** The previous word of a prompt item, or of a word after a number, which is never stored. */
+export const UNKNOWN_CONTEXT = "#";
 
 /** @typedef {{ previousWord: string, word: string, useCount: number }} WordPair */
 
@@ -24,7 +27,7 @@ export function countWordPairs(text) {
       if (!isSuggestible(word)) return;
       const previousToken = words[index - 1] ?? SENTENCE_START;
       const previousWord =
-        index === 0 || isSuggestible(previousToken) ? previousToken : AFTER_NUMBER;
+        index === 0 || isSuggestible(previousToken) ? previousToken : UNKNOWN_CONTEXT;
       const key = getPairKey({ previousWord, word });
       const useCount = (pairsByKey.get(key)?.useCount ?? 0) + 1;
       pairsByKey.set(key, { previousWord, word, useCount });
@@ -44,6 +47,15 @@ export function countAddedWordPairs(text, earlierText) {
       useCount: pair.useCount - (earlierCounts.get(getPairKey(pair)) ?? 0),
     }))
     .filter(({ useCount }) => useCount > 0);
+}
+
+/** Returns the pairs of prompt items. An item is vocabulary, and not the start of a message. */
+export function countPromptPairs(items) {
+  return countWordPairs(items.join("\n")).map(({ previousWord, word, useCount }) => ({
+    previousWord: previousWord === SENTENCE_START ? UNKNOWN_CONTEXT : previousWord,
+    word,
+    useCount: useCount * PROMPT_USE_COUNT,
+  }));
 }
 
 const createDistribution = () => ({ totalCount: 0, countsByWordId: new Map() });

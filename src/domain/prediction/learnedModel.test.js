@@ -1,4 +1,4 @@
-import { AFTER_NUMBER, countAddedWordPairs, countWordPairs } from "./learnedModel";
+import { UNKNOWN_CONTEXT, countAddedWordPairs, countWordPairs } from "./learnedModel";
 import { MAX_WORD_LENGTH, SENTENCE_START } from "./words";
 
 describe("countWordPairs", () => {
@@ -11,7 +11,7 @@ describe("countWordPairs", () => {
 
   it("does not store a number", () => {
     expect(countWordPairs("4812 ELM")).toEqual([
-      { previousWord: AFTER_NUMBER, word: "elm", useCount: 1 },
+      { previousWord: UNKNOWN_CONTEXT, word: "elm", useCount: 1 },
     ]);
   });
 

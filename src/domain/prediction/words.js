@@ -7,7 +7,7 @@ const TOKEN = /[\p{L}\p{M}\p{N}][\p{L}\p{M}\p{N}'’]*/gu;
 const SENTENCE_END = /[.?!\n]/;
 const SPELLED_WORD = /^[\p{L}\p{M}']+$/u;
 
-const normalizeWord = (token) => token.toLowerCase().replace(/’/g, "'");
+const normalizeWord = (token) => token.normalize().toLowerCase().replace(/’/g, "'");
 const splitWords = (sentence) => (sentence.match(TOKEN) ?? []).map(normalizeWord);
 
 /** Returns the end of `text`, which is all that prediction reads however long the message is. */
