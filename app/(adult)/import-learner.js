@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
 
 import { LearnerFileReview } from "@/components/transfer/LearnerFileReview";
 import { TransferProgress } from "@/components/transfer/TransferProgress";
@@ -92,6 +93,8 @@ export default function ImportLearnerScreen() {
   const goBack = useGoBack("/");
   const { state, chooseFile, addLearner } = useLearnerImport();
   const Step = STEP_COMPONENTS[state.step];
+  // Leaving now would hide the outcome.
+  usePreventRemove(state.step === "adding", () => undefined);
 
   const header = (
     <ScreenHeader icon="download" title={t("transfer.import.title")} onBack={goBack} />

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { useAction } from "./useAction";
 import { useLearner, useServices, useStores, useToast } from "./useApp";
@@ -8,11 +8,22 @@ const NO_OUTCOME = { result: null, error: null };
 /** Exports the open learner. `progress` is 0-1, and `result` or `error` is the latest outcome. */
 export function useLearnerExport() {
   const { transfer } = useServices();
-  const { session } = useStores();
+  const { gate, session } = useStores();
   const { showSaveError } = useToast();
   const learnerId = useLearner().id;
   const [progress, setProgress] = useState(0);
   const [outcome, setOutcome] = useState(NO_OUTCOME);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  // The share sheet must not open once the adult has left, when a learner may hold the device.
+  const isCancelled = () => !isMountedRef.current || !gate.getState().isUnlocked;
 
   const [exportLearner, isExporting] = useAction(
     async ({ includesPhotos = true } = {}) => {
@@ -21,7 +32,9 @@ export function useLearnerExport() {
       const result = await transfer.exportLearner(learnerId, {
         includesPhotos,
         onProgress: setProgress,
+        isCancelled,
       });
+      if (!result) return;
       setOutcome({ result: { ...result, includesPhotos }, error: null });
 
       const { learner, updateLearner } = session.getState();

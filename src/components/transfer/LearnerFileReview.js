@@ -28,11 +28,11 @@ function ContentCount({ id, icon, accent, count }) {
   const label = t(`transfer.import.counts.${id}`, { count });
   return (
     <Row accessible style={styles.count}>
-      <IconSquare icon={icon} accent={accent} size={40} />
-      <Column fills gap={null}>
-        <AppText variant="heading">{count.toLocaleString("en-US")}</AppText>
-        <AppText variant="secondary">{label}</AppText>
-      </Column>
+      <IconSquare icon={icon} accent={accent} size={32} />
+      <AppText style={styles.label}>
+        <AppText variant="strong">{`${count.toLocaleString("en-US")} `}</AppText>
+        {label}
+      </AppText>
     </Row>
   );
 }
@@ -63,7 +63,7 @@ export function LearnerFileReview({ learnerFile }) {
         )}
       </Card>
       <SectionCard title={t("transfer.import.contents")} description={fileName}>
-        <Row wraps gap="lg" style={styles.counts}>
+        <Row wraps>
           {listContents(learnerFile).map((content) => (
             <ContentCount key={content.id} {...content} />
           ))}
@@ -75,6 +75,6 @@ export function LearnerFileReview({ learnerFile }) {
 }
 
 const styles = StyleSheet.create({
-  counts: { alignItems: "flex-start" },
-  count: { flexGrow: 1, flexBasis: 140 },
+  count: { flexGrow: 1, flexBasis: 260 },
+  label: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { createAppError } from "@/utils/appError";
+import { createYielder } from "@/utils/createYielder";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
-const YIELD_INTERVAL_MS = 16;
 const SYSTEM_FILE_PATTERN = /(^|\/)(__MACOSX\/|\._|(\.DS_Store|Thumbs\.db|desktop\.ini)$)/;
 const UNSAFE_PATH_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
@@ -124,7 +124,7 @@ export async function readZipEntries(zipBytes, { onProgress, signal, ...limitOve
   const { default: CRC32 } = await import("crc-32");
   const commonDirectory = findCommonDirectory(entries);
   const contentsByPath = new Map();
-  let lastYieldTime = Date.now();
+  const yieldIfDue = createYielder();
   for (const [index, entry] of entries.entries()) {
     const bytes = await inflateEntry(entry);
     if (CRC32.buf(bytes) !== entry.crc32) {
@@ -132,12 +132,7 @@ export async function readZipEntries(zipBytes, { onProgress, signal, ...limitOve
     }
     contentsByPath.set(entry.path.slice(commonDirectory.length), bytes);
     onProgress?.((index + 1) / entries.length);
-
-    // jszip schedules with setImmediate, a microtask in React Native; only a timer lets it render.
-    if (Date.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      lastYieldTime = Date.now();
-    }
+    await yieldIfDue();
     if (signal?.aborted) {
       throw Object.assign(new Error("readZipEntries was aborted"), { name: "AbortError" });
     }

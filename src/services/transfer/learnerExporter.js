@@ -62,11 +62,15 @@ export function createLearnerExporter({ adapters, database, temporaryFiles }) {
     /**
      * Builds the learner's archive and opens the share sheet with it.
      * @param {string} learnerId
-     * @param {{ includesPhotos?: boolean, onProgress?: (fraction: number) => void }} [options]
-     * @returns {Promise<{ exportedAt: string, fileName: string, missingPhotoCount: number }>}
+     * @param {object} [options]
+     * @param {boolean} [options.includesPhotos]
+     * @param {(fraction: number) => void} [options.onProgress]
+     * @param {() => boolean} [options.isCancelled] Called just before the file is shared.
+     * @returns {Promise<?{ exportedAt: string, fileName: string, missingPhotoCount: number }>}
+     *   Null if cancelled.
      * @throws An error with TOO_MANY_PHOTOS_KEY if only an export without photos fits the limits.
      */
-    async exportLearner(learnerId, { includesPhotos = true, onProgress } = {}) {
+    async exportLearner(learnerId, { includesPhotos = true, onProgress, isCancelled } = {}) {
       const now = new Date();
       const exportedAt = now.toISOString();
       const records = await readValidRecords(learnerId);
@@ -85,6 +89,7 @@ export function createLearnerExporter({ adapters, database, temporaryFiles }) {
         onProgress: (fraction) => onProgress?.((1 + fraction) / 2),
       });
       onProgress?.(1);
+      if (isCancelled?.()) return null;
 
       const title = `Letterlark ${format(now, "yyyy-MM-dd")} ${records.learners[0].name}`;
       const fileName = createFileName(title, "zip");

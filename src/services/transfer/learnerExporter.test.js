@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import JSZip from "jszip";
 
+import { seedDatabase } from "../../../dev/seed";
 import { addLearner, createTestDevice } from "../../../test/support/device";
 import {
   exportToBytes,
@@ -50,6 +51,19 @@ test("a new learner with no work can be exported and imported", async () => {
   await importBytes(target, await exportToBytes(source, learner.id));
 
   expect(await readStateWithoutIds(target)).toEqual(await readStateWithoutIds(source));
+});
+
+test("every learner that the app's own services create can move to another device", async () => {
+  const [source, target] = [createTestDevice(), createTestDevice()];
+  await seedDatabase(source.adapters, "demo");
+
+  for (const learner of await source.services.learners.listLearners()) {
+    await importBytes(target, await exportToBytes(source, learner.id));
+  }
+
+  const countRows = async (device) =>
+    Object.entries(await readAllTables(device)).map(([name, rows]) => [name, rows.length]);
+  expect(await countRows(target)).toEqual(await countRows(source));
 });
 
 test("includes nothing of another learner", async () => {

@@ -1,3 +1,5 @@
+import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
+
 import { LEARNER_DATA_TABLES } from "@/db/learnerTables";
 import { MIGRATIONS } from "@/db/migrations";
 import { createAppError } from "@/utils/appError";

@@ -144,3 +144,11 @@ test.each([
 
   expect(await readStateWithoutIds(target)).toEqual(await readStateWithoutIds(source));
 });
+
+test("imports a learner.json that an editor saved with a byte order mark", async () => {
+  const [[path, bytes], ...photoEntries] = await listExportEntries();
+
+  const zipBytes = await createZip([[path, `\ufeff${bytes}`], ...photoEntries]);
+
+  expect(await importBytes(createTestDevice(), zipBytes)).toMatchObject({ name: "Sam" });
+});
