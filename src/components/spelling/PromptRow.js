@@ -60,7 +60,8 @@ export function PromptRow({ text, passage, color, children }) {
     label: text,
     onSelect: () => setIsOpen(true),
   });
-  const singleLineText = text.replace(/\s+/g, " ");
+  // A no-break space keeps a choice's letter, as in "a) seal", with its first word.
+  const singleLineText = text.replace(/\s+/g, " ").replace(/ ([a-z]\)) /gi, " $1\u00a0");
   const { fontSize, lineCount, fits } = fitText(
     singleLineText,
     { width, height: topRow.height },
