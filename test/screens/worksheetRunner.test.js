@@ -1,5 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
+import { mergeRects } from "@/domain/rectangles";
+
 import {
   advanceTime,
   getKey,
@@ -13,6 +15,7 @@ import {
   tapKeys,
 } from "../support";
 import { ANIMAL_QUESTIONS, storeWorksheet } from "../support/attempts";
+import { getTestRect } from "../support/layout";
 import { selectWithSwitches } from "../support/switches";
 
 const PAST_STEP_THROTTLE_MS = 550;
@@ -158,6 +161,23 @@ test("a double tap on Submit makes one attempt, with Tap Guard off", async () =>
 
   expect(screen.getByText("Submitted")).toBeOnTheScreen();
   expect(await listSubmittedTexts(app)).toEqual([["C"]]);
+});
+
+test.each([
+  [1180, 820],
+  [820, 1180],
+  [390, 844],
+  [844, 390],
+])("Submit does not overlap the rectangle of Done at %i×%i", async (width, height) => {
+  await startWorksheet({ questions: [CAT_QUESTION] }, { size: { width, height } });
+  const done = getTestRect(getKey("done").props);
+
+  await tapStepKeys("done");
+
+  const submit = getTestRect(getKey("submit").props);
+  const bounds = mergeRects(done, submit);
+  const isBeside = bounds.width >= done.width + submit.width;
+  expect(isBeside || bounds.height >= done.height + submit.height).toBe(true);
 });
 
 test("Talk after Submit returns to Submitted and starts no attempt", async () => {

@@ -1,6 +1,9 @@
 import { SummaryBoard } from "@/components/exercise/SummaryBoard";
 import { getAnswerOutcome } from "@/domain/grading/answerMatch";
 import { isBlankAnswer } from "@/domain/grading/scoring";
+import { containsPoint } from "@/domain/keyAcceptance";
+import { calculatePanelGeometry } from "@/domain/panelGeometry";
+import { useBoardGeometry } from "@/hooks/useBoardGeometry";
 import { t } from "@/i18n";
 
 function createFigure(name, count, total) {
@@ -31,25 +34,37 @@ function findRevisit(mode, answers) {
   return { index: 0, name: "lookAgain" };
 }
 
+function isMainKeyOverDone(geometry) {
+  const { left, top, width, height } = geometry.primary;
+  const doneCenter = { x: left + width / 2, y: top + height / 2 };
+  return containsPoint(calculatePanelGeometry(geometry).main, doneCenter);
+}
+
 /** The page after the last question. It says how many answers are blank, and has Submit. */
 export function ReviewPage({ run, throttle }) {
   const { answers, attempt } = run;
   const { mode } = attempt;
+  const geometry = useBoardGeometry();
   const revisit = findRevisit(mode, answers);
-  const keys = {
-    mainKey: {
-      id: "submit",
-      icon: mode === "graded" ? "send" : "checkmark",
-      label: t(`grading.runner.submit.${mode}`),
-      onSelect: throttle(run.submitAttempt),
-    },
-    secondaryKey: {
-      id: "revisit",
-      icon: "arrow-undo-outline",
-      label: t(`grading.runner.${revisit.name}`),
-      onSelect: throttle(() => run.openQuestion(revisit.index)),
-    },
+  const submitKey = {
+    id: "submit",
+    tone: "solid",
+    accent: "worksheets",
+    icon: mode === "graded" ? "send" : "checkmark",
+    label: t(`grading.runner.submit.${mode}`),
+    onSelect: throttle(run.submitAttempt),
   };
+  const revisitKey = {
+    id: "revisit",
+    tone: "action",
+    icon: "arrow-undo-outline",
+    label: t(`grading.runner.${revisit.name}`),
+    onSelect: throttle(() => run.openQuestion(revisit.index)),
+  };
+  // Submit is final, so one tap too many on Done must never land on it.
+  const keys = isMainKeyOverDone(geometry)
+    ? { mainKey: revisitKey, secondaryKey: submitKey }
+    : { mainKey: submitKey, secondaryKey: revisitKey };
   return (
     <SummaryBoard
       accent="worksheets"
