@@ -2,6 +2,7 @@ import { createServices } from "@/services";
 
 import { seedBoards } from "./boards";
 import { seedGrading } from "./grading";
+import { seedLargeClassroom } from "./largeClassroom";
 import { seedLearners } from "./learners";
 import { seedLessons } from "./lessons";
 import { seedVoices } from "./voices";
@@ -15,7 +16,7 @@ async function seedDemo(services) {
   for (const seedFeature of DEMO_SEEDERS) await seedFeature(services, learnersByName);
 }
 
-const SEEDS = { demo: seedDemo };
+const SEEDS = { demo: seedDemo, large: seedLargeClassroom };
 
 /** Loads the sample data called `seedName`, unless the database already has a learner. */
 export async function seedDatabase(adapters, seedName) {
