@@ -65,6 +65,17 @@ test("an edit reorders, removes and adds questions, and keeps the ids of the res
   expect(questions).toMatchObject([{ prompt: "New?" }, { id: third.id }, { id: first.id }]);
 });
 
+test("the list has the position of an attempt in progress", async () => {
+  const { services, worksheets, learner, worksheet } = await arrangeWorksheet();
+  const attempt = await services.attempts.openAttempt(learner.id, worksheet.id);
+
+  await services.attempts.saveQuestionIndex(attempt.id, 1);
+
+  expect(await worksheets.listWorksheets(learner.id)).toMatchObject([
+    { attemptState: "in_progress", attemptQuestionIndex: 1, attemptQuestionCount: 3 },
+  ]);
+});
+
 test("a copy outlives the original", async () => {
   const { services, worksheets, learner, worksheet } = await arrangeWorksheet();
   const other = await addLearner(services, { name: "Noor" });

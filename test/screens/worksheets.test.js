@@ -32,6 +32,14 @@ test("a card names the worksheet's mode, length and status", async () => {
   expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
 });
 
+test("a card opens its worksheet without the gate", async () => {
+  await startWithWorksheet();
+
+  await pressControl(/^Water, Practice/);
+
+  expect(await screen.findByText("What falls?")).toBeOnTheScreen();
+});
+
 test("the list shows a saved edit", async () => {
   await startWithWorksheet();
   await passGate("More actions for Water");

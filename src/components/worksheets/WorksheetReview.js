@@ -30,7 +30,7 @@ const MIN_TWO_PANE_WIDTH = 960;
  */
 export function WorksheetReview({ initialDraft, notices = [], isStored, onSave }) {
   const styles = useStyles(createStyles);
-  const { width } = useScreenSize();
+  const { width, isShort, isWide } = useScreenSize();
   const { showToast } = useToast();
   const goBack = useGoBack("/worksheets");
   const [isLeaving, leaveScreen] = useLeaveAfterSave(goBack);
@@ -39,7 +39,8 @@ export function WorksheetReview({ initialDraft, notices = [], isStored, onSave }
   const { draft } = editor;
   const questionCount = draft.questions.filter(isFilledQuestion).length;
   const hasImportedText = !isStored && (questionCount > 0 || draft.passage !== "");
-  const hasTwoPanes = width >= MIN_TWO_PANE_WIDTH;
+  // On a phone in landscape, stacked details would push every question off the screen.
+  const hasTwoPanes = width >= MIN_TWO_PANE_WIDTH || (isShort && isWide);
 
   const [saveWorksheet, isSaving] = useAction(async () => {
     if (isLeaving) return;
@@ -77,7 +78,11 @@ export function WorksheetReview({ initialDraft, notices = [], isStored, onSave }
     </Bar>
   );
   const details = (
-    <WorksheetDetails editor={editor} notices={notices} passageRowCount={hasTwoPanes ? 11 : 4} />
+    <WorksheetDetails
+      editor={editor}
+      notices={notices}
+      passageRowCount={hasTwoPanes && !isShort ? 11 : 4}
+    />
   );
 
   return (
@@ -101,7 +106,7 @@ export function WorksheetReview({ initialDraft, notices = [], isStored, onSave }
 const createStyles = (colors) =>
   StyleSheet.create({
     panes: { flex: 1, flexDirection: "row" },
-    detailsPane: { flexGrow: 0, width: 420, borderRightWidth: 1, borderColor: colors.hairline },
+    detailsPane: { flexGrow: 0, width: "36%", borderRightWidth: 1, borderColor: colors.hairline },
     listPane: { flex: 1 },
     saveButton: { flexGrow: 1, flexShrink: 1, maxWidth: 280 },
   });
