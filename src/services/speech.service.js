@@ -108,8 +108,10 @@ export function createSpeechService({ adapters, webViews }) {
      * is the default system voice, and `rate` 1 is normal speed.
      */
     configureVoice({ voiceId = "", rate = 1, pronunciations = [] }) {
-      if (voiceId !== voice.voiceId) updateStatus({ isUsingFallback: false });
+      const hasVoiceChanged = voiceId !== voice.voiceId;
       voice = { voiceId, rate, applyPronunciations: compilePronunciations(pronunciations) };
+      if (!hasVoiceChanged) return;
+      updateStatus({ isUsingFallback: false });
       loadSelectedVoice();
     },
 

@@ -41,7 +41,7 @@ describe("downloadVoice", () => {
     expect(await files.listNames("file:///cache")).toEqual([]);
   });
 
-  it("installs the built-in speaker, which has no speaker data", async () => {
+  it("installs the diphone speaker, which has no speaker data", async () => {
     const { "voice.flitevox": _omitted, ...entries } = buildVoiceEntries({ speaker: "kal16" });
     const fixture = await createVoicesFixture({ fileBytes: await buildVoiceFile(entries) });
 

@@ -65,6 +65,6 @@ export function prepareUtterances(text) {
   const lowercaseText = text
     .toLowerCase()
     .replace(/[‘’]/g, "'")
-    .replace(/[^\S\n]+/g, " ");
+    .replace(/\s+/g, (spaces) => (spaces.includes("\n") ? "\n" : " "));
   return splitIntoSentences(lowercaseText).flatMap(splitLongSentence).filter(Boolean);
 }

@@ -1,7 +1,7 @@
 import { CLIPS } from "@/domain/speech/clips";
 import {
-  BUILT_IN_SPEAKER,
   CLIP_DIRECTORY,
+  DIPHONE_SPEAKER,
   MANIFEST_PATH,
   SPEAKER_DATA_PATH,
 } from "@/domain/speech/voiceFileLayout";
@@ -39,7 +39,7 @@ function parseEntries(entries, expectedId) {
   if (manifest.id !== expectedId) {
     throw new RangeError(`manifest id must be "${expectedId}", received "${manifest.id}"`);
   }
-  if (manifest.speaker !== BUILT_IN_SPEAKER) assertSpeakerData(entries.get(SPEAKER_DATA_PATH));
+  if (manifest.speaker !== DIPHONE_SPEAKER) assertSpeakerData(entries.get(SPEAKER_DATA_PATH));
   return { manifest, dataEntries: [...entries].filter(([path]) => INSTALLED_PATHS.has(path)) };
 }
 

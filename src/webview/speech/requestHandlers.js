@@ -1,7 +1,7 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
 
 import {
-  BUILT_IN_SPEAKER,
+  COMPILED_SPEAKERS,
   FLITE_FILE_NAME,
   SPEAKER_DATA_PATH,
 } from "@/domain/speech/voiceFileLayout";
@@ -29,8 +29,8 @@ export function createRequestHandlers(readFile) {
 
   async function loadVoice(params) {
     manifest = params.manifest;
-    const isBuiltIn = manifest.speaker === BUILT_IN_SPEAKER;
-    speakerData = isBuiltIn ? null : await readFile(`${manifest.id}/${SPEAKER_DATA_PATH}`);
+    const isCompiled = COMPILED_SPEAKERS.includes(manifest.speaker);
+    speakerData = isCompiled ? null : await readFile(`${manifest.id}/${SPEAKER_DATA_PATH}`);
     synthesizer = await createSynthesizer(await readFile(FLITE_FILE_NAME));
     // The first run compiles Flite's functions, and proves that the speaker data is readable.
     await synthesizeUtterance({ text: WARM_UP_TEXT });
