@@ -68,6 +68,7 @@ test("an edit reorders, removes and adds questions, and keeps the ids of the res
 test("the list has the position of an attempt in progress", async () => {
   const { services, worksheets, learner, worksheet } = await arrangeWorksheet();
   const attempt = await services.attempts.openAttempt(learner.id, worksheet.id);
+  await services.attempts.saveAnswer(attempt, 0, "RAIN");
 
   await services.attempts.saveQuestionIndex(attempt.id, 1);
 
