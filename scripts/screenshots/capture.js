@@ -1,16 +1,20 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
+import { MAX_BAR_FONT_SCALE } from "@/theme/tokens";
+
 const FAILING_IMPACTS = ["serious", "critical"];
 const MAX_ATTEMPT_COUNT = 6;
 const MAX_REPORTED_NODE_COUNT = 3;
 
 // Runs in the page. Returns a function that restores the styles.
-function scaleText(textScale) {
+function scaleText({ textScale, barTextScale }) {
   const textElements = [...document.body.querySelectorAll("*")].filter((element) => {
     const hasText = [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
     const isIcon = /^\p{Private_Use}$/u.test(element.textContent);
     const isScalable = element.matches("input, textarea") || (hasText && !isIcon);
-    return isScalable && !element.closest('[data-testid^="key-"]');
+    return (
+      isScalable && !element.closest('[data-testid^="key-"], [data-testid="message-viewport"]')
+    );
   });
   // Read every size before writing one, or nested text would be scaled twice.
   const originals = textElements.map((element) => {
@@ -19,8 +23,9 @@ function scaleText(textScale) {
     return { element, fontSize, lineHeight, inlineStyle };
   });
   for (const { element, fontSize, lineHeight } of originals) {
-    element.style.fontSize = `calc(${fontSize} * ${textScale})`;
-    if (lineHeight !== "normal") element.style.lineHeight = `calc(${lineHeight} * ${textScale})`;
+    const scale = element.closest('[data-testid$="-bar"]') ? barTextScale : textScale;
+    element.style.fontSize = `calc(${fontSize} * ${scale})`;
+    if (lineHeight !== "normal") element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
   }
   return () =>
     originals.forEach(({ element, inlineStyle }) => Object.assign(element.style, inlineStyle));
@@ -40,7 +45,8 @@ async function saveStableScreenshot(page, filePath) {
 export async function saveScreenshot(page, filePath, textScale) {
   await page.evaluate(() => document.fonts.ready.then(() => undefined));
   if (textScale === 1) return saveStableScreenshot(page, filePath);
-  const restoreHandle = await page.evaluateHandle(scaleText, textScale);
+  const barTextScale = Math.min(textScale, MAX_BAR_FONT_SCALE);
+  const restoreHandle = await page.evaluateHandle(scaleText, { textScale, barTextScale });
   await saveStableScreenshot(page, filePath);
   await restoreHandle.evaluate((restoreText) => restoreText());
 }

@@ -5,6 +5,9 @@ export const MAX_MESSAGE_LENGTH = 10000;
 // Operations on the end of a message read only this many UTF-16 units, whatever its length.
 const TAIL_LENGTH = 400;
 
+const MIN_RENDERED_LENGTH = 300;
+const RENDERED_START_STEP = 100;
+
 /** Tells whether `label` is one user-perceived character. */
 export function isSingleCharacter(label) {
   return countGraphemes(label) === 1;
@@ -56,7 +59,8 @@ export function formatMessage(text, { sentenceCase }) {
  * equally fast at any length. The index advances in large steps so that lines seldom wrap anew.
  */
 export function getRenderedStartIndex(text) {
-  const startIndex = Math.max(0, Math.floor(text.length / TAIL_LENGTH) - 1) * TAIL_LENGTH;
+  const hiddenLength = Math.max(0, text.length - MIN_RENDERED_LENGTH);
+  const startIndex = hiddenLength - (hiddenLength % RENDERED_START_STEP);
   const isInsideSurrogatePair = /[\udc00-\udfff]/.test(text.charAt(startIndex));
   return isInsideSurrogatePair ? startIndex - 1 : startIndex;
 }

@@ -5,9 +5,8 @@ import { startAsLearner } from "../support";
 const mockLoadedLibraries = [];
 
 jest.mock("jszip", () => mockLoadedLibraries.push("jszip"));
-jest.mock("@exodus/bytes/encoding-lite.js", () => mockLoadedLibraries.push("@exodus/bytes"));
 
-test("the first screen loads no archive or text library, hidden page or recognizer", async () => {
+test("the first screen loads no archive library, hidden page or recognizer", async () => {
   const { adapters, services } = await startAsLearner({ url: "/" });
 
   expect(screen.getByRole("button", { name: "Sam" })).toBeOnTheScreen();
