@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import {
   advanceTime,
@@ -37,6 +38,15 @@ test("a long read step has pages, and Next turns them", async () => {
   await tapStepKeys("continue");
 
   expect(screen.getByText(/^Page 2 of/)).toBeOnTheScreen();
+});
+
+test("large system text divides a read step that otherwise fits", async () => {
+  await startInLesson([buildReadStep("A cat sat on the mat. ".repeat(12))], { size: PHONE });
+  expect(screen.queryByText(/^Page 1 of/)).toBeNull();
+
+  act(() => Dimensions.set({ window: { ...PHONE, scale: 2, fontScale: 2 } }));
+
+  expect(screen.getByText(/^Page 1 of/)).toBeOnTheScreen();
 });
 
 test("a double tap on Next moves one step, even with Tap Guard off", async () => {

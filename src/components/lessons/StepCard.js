@@ -94,17 +94,19 @@ export const StepCard = memo(function StepCard({ step, index, isLast, showsMissi
             label={t(`lessons.editor.kinds.${step.kind}`, { number })}
           />
         </Row>
-        {renderButton("moveUp", "arrow-up", {
-          isDisabled: index === 0,
-          onPress: () => actions.moveStep(index, -1),
-        })}
-        {renderButton("moveDown", "arrow-down", {
-          isDisabled: isLast,
-          onPress: () => actions.moveStep(index, 1),
-        })}
-        {renderButton("removeStep", "trash-outline", {
-          onPress: hasText ? () => setIsConfirming(true) : removeStep,
-        })}
+        <Row gap="xs">
+          {renderButton("moveUp", "arrow-up", {
+            isDisabled: index === 0,
+            onPress: () => actions.moveStep(index, -1),
+          })}
+          {renderButton("moveDown", "arrow-down", {
+            isDisabled: isLast,
+            onPress: () => actions.moveStep(index, 1),
+          })}
+          {renderButton("removeStep", "trash-outline", {
+            onPress: hasText ? () => setIsConfirming(true) : removeStep,
+          })}
+        </Row>
       </Row>
       <StepFields
         step={step}
