@@ -17,6 +17,7 @@ import (
 
 const (
 	importTimeout = time.Minute
+	queryTimeout  = 2 * time.Second
 	writeTimeout  = 2 * time.Minute
 )
 
@@ -43,6 +44,7 @@ func serveFeed(ctx context.Context, settings config.Config, logger *slog.Logger)
 		VoiceDirectory: settings.VoiceDirectory,
 		Logger:         logger,
 		Now:            time.Now,
+		QueryTimeout:   queryTimeout,
 		WriteTimeout:   writeTimeout,
 	})
 }

@@ -24,6 +24,9 @@ import (
 	"letterlark/server/internal/voice"
 )
 
+// queryTimeout exceeds the production value, which the race detector on a busy machine can reach.
+const queryTimeout = 6 * time.Second
+
 // fixture is a running server that reaches its own schema through a proxy.
 type fixture struct {
 	t              *testing.T
@@ -75,6 +78,7 @@ func startServerWithWriteTimeout(t *testing.T, writeTimeout time.Duration) *fixt
 		VoiceDirectory: f.voiceDirectory,
 		Logger:         f.logs.NewLogger(),
 		Now:            f.clock.Now,
+		QueryTimeout:   queryTimeout,
 		WriteTimeout:   writeTimeout,
 	}
 	serveErrors := make(chan error, 1)

@@ -17,7 +17,6 @@ import (
 )
 
 const (
-	queryTimeout    = 2 * time.Second
 	cacheTimeToLive = 5 * time.Second
 	// Shared caches absorb the load. Devices revalidate, so that a refresh while offline fails.
 	publicCacheControl = "public, max-age=0, s-maxage=60, stale-if-error=86400"
@@ -29,6 +28,8 @@ type Options struct {
 	VoiceDirectory string
 	Logger         *slog.Logger
 	Now            func() time.Time
+	// QueryTimeout limits each database query, so that a stalled database gives 503 quickly.
+	QueryTimeout time.Duration
 	// WriteTimeout limits the time to write a JSON response or one chunk of a voice file.
 	WriteTimeout time.Duration
 }
@@ -72,7 +73,7 @@ func newRouter(options Options) http.Handler {
 // belongs to none of them.
 func newQueryCache[T any](options Options, load func(context.Context) (*T, error)) *cache.Value[T] {
 	return cache.NewValue(func() (*T, error) {
-		ctx, cancel := context.WithTimeout(context.Background(), queryTimeout)
+		ctx, cancel := context.WithTimeout(context.Background(), options.QueryTimeout)
 		defer cancel()
 		content, err := load(ctx)
 		if err != nil {
@@ -87,7 +88,7 @@ func (h *handlers) GetLiveness(c *gin.Context) {
 }
 
 func (h *handlers) GetReadiness(c *gin.Context) {
-	ctx, cancel := context.WithTimeout(c.Request.Context(), queryTimeout)
+	ctx, cancel := context.WithTimeout(c.Request.Context(), h.QueryTimeout)
 	defer cancel()
 	if err := h.Store.CheckSchema(ctx); err != nil {
 		h.Logger.Error("readiness check failed", "error", err)
