@@ -15,6 +15,9 @@ import { useScreenSize } from "@/hooks/useScreenSize";
 import { t } from "@/i18n";
 import { formatAttemptNumber } from "@/i18n/attemptText";
 
+// Below this width the three marks do not fit on one line beside the queue.
+const MIN_TWO_PANE_WIDTH = 960;
+
 function EmptyQueue({ queue, onOpenGradebook }) {
   return (
     <EmptyState
@@ -59,11 +62,11 @@ function describeHeader(queue, learner, hasTwoPanes) {
 export default function MarkingScreen() {
   const router = useRouter();
   const learner = useLearner();
-  const { isWide, isShort, isNarrow } = useScreenSize();
-  const hasTwoPanes = isWide && !isShort;
+  const { width, isShort, isNarrow } = useScreenSize();
+  const hasTwoPanes = width >= MIN_TWO_PANE_WIDTH && !isShort;
   const queue = useMarkingQueue({ selectsFirst: hasTwoPanes });
   const { selectedAttempt, nextAttempt } = queue;
-  const openGradebook = () => router.navigate("/gradebook");
+  const openGradebook = () => router.push("/gradebook");
 
   function renderQueue() {
     if (queue.attempts.length === 0) {

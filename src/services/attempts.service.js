@@ -14,8 +14,12 @@ async function writeAnswerText(transaction, attempt, questionIndex, text) {
   const answerId = attempt.answers[questionIndex].id;
   const { changes } = await attemptsRepository.updateAnswer(transaction, answerId, { text });
   if (changes > 0) return;
-  await attemptsRepository.insertAttempt(transaction, { ...attempt, questionIndex });
-  await attemptsRepository.updateAnswer(transaction, answerId, { text });
+  // Only an attempt with nothing typed has no rows, so its other answers are blank.
+  const answers = attempt.answers.map((answer) => ({
+    ...answer,
+    text: answer.id === answerId ? text : "",
+  }));
+  await attemptsRepository.insertAttempt(transaction, { ...attempt, questionIndex, answers });
 }
 
 /** The learner's side of attempts: starting, resuming, answering and submitting. */

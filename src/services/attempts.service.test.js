@@ -50,6 +50,18 @@ test("an attempt with only blank answers takes the edited questions", async () =
   expect(await openAttempt()).toMatchObject({ number: 1, answers: NEW_QUESTIONS });
 });
 
+test("deleted text does not return when an open attempt is stored again", async () => {
+  const { attempts, openAttempt } = await arrangeWorksheet();
+  await attempts.saveAnswer(await openAttempt(), 0, "X");
+  const resumed = await openAttempt();
+  await attempts.saveAnswer(resumed, 0, "");
+  await openAttempt();
+
+  await attempts.saveAnswer(resumed, 1, "D");
+
+  expect((await openAttempt()).answers.map(({ text }) => text)).toEqual(["", "D", "", ""]);
+});
+
 test("an attempt in progress can be marked after its worksheet is removed", async () => {
   const { attempts, grading, worksheets, worksheet, openAttempt } = await arrangeWorksheet();
   const attempt = await openAttempt();

@@ -33,7 +33,7 @@ function Overview({ gradebook: { averagePercent, markedAttempts, waitingCount } 
           accent="warning"
           value={waitingCount}
           label={waitingLabel}
-          onPress={waitingCount > 0 ? () => router.dismissTo("/marking") : undefined}
+          onPress={waitingCount > 0 ? () => router.push("/marking") : undefined}
         />
       </Row>
       <ScoreChart markedAttempts={markedAttempts} />
