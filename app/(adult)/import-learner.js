@@ -53,7 +53,7 @@ function ProgressStep({ learnerFile, progress }) {
 
 function ReviewStep({ learnerFile, error }) {
   return (
-    <ScrollBody>
+    <ScrollBody tabIndex={0}>
       {error && (
         <Banner accent="danger" text={getErrorText(error, "transfer.errors.importFailed")} />
       )}

@@ -44,6 +44,7 @@ test("every screen opens for an imported learner with unusual values", async () 
     ...["/lessons", "/practice", "/worksheets", "/scrapbook"],
     ...tables.lessons.map((lesson) => `/lesson/${lesson.id}`),
     "/round",
+    `/worksheet/${worksheetId}`,
   ];
   for (const url of learnerUrls) await openRoute(url);
 
