@@ -1,7 +1,7 @@
 import * as boardRepository from "@/db/boards.repository";
 import { listBoardNames } from "@/db/layouts.repository";
-import { createUniqueBoardName } from "@/domain/boards/boardName";
 import { collapseWhitespace, listPhotoPaths, normalizeGrid } from "@/domain/boards/grid";
+import { createUniqueName } from "@/domain/learnerNames";
 
 import { createBoardPrinting } from "./boards/boardPrinting";
 import { createBoardScanning } from "./boards/boardScanning";
@@ -32,7 +32,7 @@ export function createBoardService(shared) {
 
   async function insertBoard(transaction, learnerId, board) {
     const takenNames = (await listBoardNames(transaction, learnerId)).map(({ name }) => name);
-    const name = createUniqueBoardName(collapseWhitespace(board.name), takenNames);
+    const name = createUniqueName(collapseWhitespace(board.name), takenNames);
     const storedBoard = { ...normalizeGrid(board), name };
     await boardRepository.insertBoard(transaction, {
       ...storedBoard,

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
@@ -52,7 +53,9 @@ export function PrintPreviewSheet({ layout, onClose }) {
       {error && <Banner accent="danger" text={getErrorText(error, "boards.print.failed")} />}
       <AppText variant="secondary">{t("boards.print.pageCount", { count: pages.length })}</AppText>
       {pages.map((page) => (
-        <PaperPage key={page.title} {...page} />
+        <View key={page.title} accessible role="img" aria-label={page.title} tabIndex={0}>
+          <PaperPage {...page} />
+        </View>
       ))}
     </Sheet>
   );
