@@ -76,6 +76,8 @@ describe("Open Board Format", () => {
   });
 
   test("one board of an .obz file is saved, and the list marks it", async () => {
+    // jszip schedules its work with timers, which the previous test left fake.
+    jest.useRealTimers();
     const app = await chooseFile(
       await buildObz({
         "a.obf": buildObf([{ label: "yes" }], { name: "Home" }),
