@@ -7,6 +7,21 @@ import { t } from "@/i18n";
 
 import { ConfirmDialog } from "./ConfirmDialog";
 
+/** Asks whether to discard unsaved changes. */
+export function DiscardDialog({ onConfirm, onCancel }) {
+  return (
+    <ConfirmDialog
+      isDestructive
+      title={t("common.unsaved.title")}
+      text={t("common.unsaved.text")}
+      confirmLabel={t("common.unsaved.discard")}
+      cancelLabel={t("common.unsaved.keepEditing")}
+      onConfirm={onConfirm}
+      onCancel={onCancel}
+    />
+  );
+}
+
 /** Asks before the screen closes, by any route, while `hasChanges` is true. */
 export function UnsavedChangesGuard({ hasChanges }) {
   const navigation = useNavigation();
@@ -15,12 +30,7 @@ export function UnsavedChangesGuard({ hasChanges }) {
 
   if (!blockedAction) return null;
   return (
-    <ConfirmDialog
-      isDestructive
-      title={t("common.unsaved.title")}
-      text={t("common.unsaved.text")}
-      confirmLabel={t("common.unsaved.discard")}
-      cancelLabel={t("common.unsaved.keepEditing")}
+    <DiscardDialog
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);

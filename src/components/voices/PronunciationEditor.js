@@ -2,9 +2,9 @@ import { useState } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
+import { DiscardDialog } from "@/components/ui/UnsavedChangesGuard";
 import { useAction } from "@/hooks/useAction";
 import { useStores } from "@/hooks/useApp";
 import { t } from "@/i18n";
@@ -38,17 +38,7 @@ export function PronunciationEditor({ entry, onClose }) {
   });
 
   if (isConfirmingDiscard) {
-    return (
-      <ConfirmDialog
-        isDestructive
-        title={t("common.unsaved.title")}
-        text={t("common.unsaved.text")}
-        confirmLabel={t("common.unsaved.discard")}
-        cancelLabel={t("common.unsaved.keepEditing")}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    );
+    return <DiscardDialog onConfirm={onClose} onCancel={() => setIsConfirmingDiscard(false)} />;
   }
 
   const title = t(entry.id ? "voices.pronunciations.editTitle" : "voices.pronunciations.add");
