@@ -8,19 +8,17 @@ import { Card } from "@/components/ui/Card";
 import { Screen, ScrollBody } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { UnsavedChangesGuard, useLeaveAfterSave } from "@/components/ui/UnsavedChangesGuard";
-import { AVATAR_COLORS } from "@/domain/learner";
 import { useAction } from "@/hooks/useAction";
 import { useServices, useStores } from "@/hooks/useApp";
+import { useNewProfile } from "@/hooks/useNewProfile";
 import { t } from "@/i18n";
 import { getErrorText } from "@/i18n/errorText";
-
-const EMPTY_PROFILE = { name: "", tier: 1, avatarColor: AVATAR_COLORS[0], avatarUri: null };
 
 export default function AddLearnerScreen() {
   const router = useRouter();
   const { learners } = useServices();
   const { session } = useStores();
-  const [profile, setProfile] = useState(EMPTY_PROFILE);
+  const { profile, setProfile, addPhoto } = useNewProfile();
   const [errorText, setErrorText] = useState(null);
   const [isLeaving, openBoard] = useLeaveAfterSave(() => router.replace("/board"));
 
@@ -59,6 +57,7 @@ export default function AddLearnerScreen() {
             profile={profile}
             nameError={errorText}
             onChange={changeProfile}
+            onAddPhoto={addPhoto}
             nameFieldProps={{ autoFocus: true, onSubmitEditing: addLearner }}
           />
         </Card>

@@ -20,8 +20,10 @@ export default function NewWorksheetScreen() {
   const { startImport } = importer;
 
   useEffect(() => {
-    startImport(worksheetImport.importPendingPhoto);
-  }, [startImport, worksheetImport]);
+    startImport((options) =>
+      worksheetImport.resumePhotoImport({ ...options, learnerId: learner.id }),
+    );
+  }, [startImport, worksheetImport, learner.id]);
 
   if (imported) {
     return (

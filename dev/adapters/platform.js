@@ -14,6 +14,7 @@ export function createSystem(inspector) {
     async keepScreenAwake() {
       inspector.isScreenKeptAwake = true;
     },
+    async reloadIfActivityWasRecreated() {},
     async allowScreenSleep() {
       inspector.isScreenKeptAwake = false;
     },

@@ -1,10 +1,14 @@
+import { reloadAppAsync } from "expo";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
 
 import { letterlarkDevice } from "../../modules/letterlark-device";
 import { system } from "./system";
 
-jest.mock("expo", () => ({ requireNativeModule: () => ({ excludeDataFromBackup: jest.fn() }) }));
+jest.mock("expo", () => ({
+  reloadAppAsync: jest.fn(),
+  requireNativeModule: () => ({ excludeDataFromBackup: jest.fn() }),
+}));
 jest.mock("expo-crypto", () => ({}));
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(),
@@ -21,6 +25,14 @@ describe("system", () => {
     jest.replaceProperty(Platform, "OS", platformName);
     await system.excludeDataFromBackup();
     expect(letterlarkDevice.excludeDataFromBackup).toHaveBeenCalledTimes(callCount);
+  });
+
+  it("on Android reloads the runtime only for its second app instance", async () => {
+    jest.replaceProperty(Platform, "OS", "android");
+    await system.reloadIfActivityWasRecreated();
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+    await system.reloadIfActivityWasRecreated();
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
   });
 
   it("releases the same wake lock that it acquired", async () => {

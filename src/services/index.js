@@ -4,6 +4,7 @@ import { createAttemptService } from "./attempts.service";
 import { createCustomLessonService } from "./customLessons.service";
 import { createGradingService } from "./grading.service";
 import { createBoardService } from "./boards.service";
+import { createInterruptedEditService } from "./interruptedEdits.service";
 import { createLearnerService } from "./learners.service";
 import { createLessonService } from "./lessons.service";
 import { createLessonSyncService } from "./lessonSync.service";
@@ -30,9 +31,11 @@ export function createServices(adapters) {
     systemSheets: createSystemSheetService(),
     webViews: createWebViewService(),
   };
+  const photos = createPhotoService(base);
   const shared = {
     ...base,
-    photos: createPhotoService(base),
+    photos,
+    interruptedEdits: createInterruptedEditService({ adapters, photos }),
     temporaryFiles: createTemporaryFileService(base),
     speech: createSpeechService(base),
   };

@@ -12,6 +12,7 @@ export const CAMERA_DENIED_KEY = "common.errors.cameraDenied";
 export function createPhotoService({ adapters, database, systemSheets }) {
   const { files, photos, system } = adapters;
   const reservedPaths = new Set();
+  let openPickerCount = 0;
 
   async function pickOriginal(source) {
     if (source === "library") return photos.pickPhoto();
@@ -36,7 +37,10 @@ export function createPhotoService({ adapters, database, systemSheets }) {
    * @returns {Promise<{ uri: string, width: number, height: number } | null>} Null if cancelled.
    */
   async function acquirePhoto(source, maxSizePx) {
-    const original = await systemSheets.present(() => pickOriginal(source));
+    openPickerCount += 1;
+    const original = await systemSheets
+      .present(() => pickOriginal(source))
+      .finally(() => (openPickerCount -= 1));
     return original && convertPhoto(original.uri, maxSizePx);
   }
 
@@ -103,6 +107,8 @@ export function createPhotoService({ adapters, database, systemSheets }) {
      * stored photo, which is safe only while no editor holds an unsaved one.
      */
     async deleteUnreferencedPhotos(candidatePaths) {
+      // When Android destroys the activity behind a picker, the editors unmount and call this.
+      if (openPickerCount > 0) return;
       const storedPaths = candidatePaths ?? (await listStoredPaths());
       // Reservations are read before the rows, so a path whose reservation has ended has its row.
       const paths = storedPaths.filter((path) => !reservedPaths.has(path));

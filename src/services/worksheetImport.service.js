@@ -1,5 +1,5 @@
 import { parseWorksheetText } from "@/domain/worksheetParser";
-import { createDraft } from "@/domain/worksheets/draft";
+import { appendDraft, createDraft } from "@/domain/worksheets/draft";
 import { findLimitProblems, MAX_TITLE_LENGTH } from "@/domain/worksheets/draftRules";
 import { PAGE_BREAK } from "@/domain/worksheets/textLines";
 import { createAppError } from "@/utils/appError";
@@ -25,6 +25,8 @@ const NOT_PLAIN_TEXT = /^\s*(?:\{\\rtf|%PDF-|<!doctype|<html|<\?xml)|[\0-\x06]/i
  * @property {import("@/domain/worksheets/draft").Draft} draft
  * @property {{ code: string, values?: object }[]} notices What the reviewer should know.
  */
+
+const getEditorId = (learnerId) => `worksheet/${learnerId}`;
 
 function createImportError(code, values) {
   return createAppError(`worksheets.errors.${code}`, `worksheet import failed: ${code}`, {
@@ -70,7 +72,7 @@ function listPdfNotices({ pageCount, isRecognized, hasPictures }) {
  * `onProgress` is first called when the picker has closed.
  */
 export function createWorksheetImportService(services) {
-  const { adapters, photos, systemSheets } = services;
+  const { adapters, interruptedEdits, photos, systemSheets } = services;
   const { documents, files } = adapters;
 
   async function importDocument(fileType, readDocument, onProgress) {
@@ -93,6 +95,16 @@ export function createWorksheetImportService(services) {
     const text = await recognizeJpeg(adapters, photo.uri, { isFirstPage: true });
     const notices = [{ code: "recognized" }];
     return parseImportedText(text + PAGE_BREAK, { source: "photo", notices });
+  }
+
+  /** It reports no progress, because Cancel would discard `draft` without a question. */
+  async function restoreDraft(draft, photo) {
+    const withoutPage = { draft, notices: [{ code: "restoredWithoutPage" }] };
+    if (!photo) return withoutPage;
+    return recognizePhoto(photo).then(
+      (page) => ({ draft: appendDraft(draft, page.draft), notices: [{ code: "restored" }] }),
+      () => withoutPage,
+    );
   }
 
   return {
@@ -123,19 +135,25 @@ export function createWorksheetImportService(services) {
       return importDocument(PDF_FILE, readDocument, onProgress);
     },
 
-    /** @param {"camera" | "library"} photoSource */
-    async importPhoto(photoSource, { onProgress } = {}) {
-      return recognizePhoto(
-        await photos.acquirePhoto(photoSource, RECOGNITION_SIZE_PX),
-        onProgress,
-      );
+    /**
+     * @param {"camera" | "library"} photoSource
+     * @param {{ learnerId: string, draft?: object }} options `draft` holds the earlier pages.
+     */
+    async importPhoto(photoSource, { learnerId, draft, onProgress } = {}) {
+      const edit = {
+        editorId: getEditorId(learnerId),
+        state: draft,
+        photoSizePx: RECOGNITION_SIZE_PX,
+      };
+      const pickPhoto = () => photos.acquirePhoto(photoSource, RECOGNITION_SIZE_PX);
+      return recognizePhoto(await interruptedEdits.keepEditDuring(edit, pickPhoto), onProgress);
     },
 
-    /** Reads the photo of a pick during which Android closed the app, if there is one. */
-    async importPendingPhoto({ onProgress } = {}) {
-      const original = await services.temporaryFiles.takePendingPhoto();
-      const photo = original && (await photos.convertPhoto(original.uri, RECOGNITION_SIZE_PX));
-      return recognizePhoto(photo, onProgress);
+    /** Continues an `importPhoto` during which Android closed the app, if there is one. */
+    async resumePhotoImport({ learnerId, onProgress }) {
+      const edit = await interruptedEdits.takeEdit(getEditorId(learnerId));
+      const photo = edit?.photoPath && { uri: files.getDocumentUri(edit.photoPath) };
+      return edit?.state ? restoreDraft(edit.state, photo) : recognizePhoto(photo, onProgress);
     },
   };
 }

@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 /** Opens the database and the last learner. `status` is "loading", "ready" or "failed". */
 export function createStartupStore(services, { session, toast }) {
   const { adapters, database, learners, speech } = services;
+  let hasFinishedStartup = false;
 
   return createStore((set) => ({
     status: "loading",
@@ -28,10 +29,16 @@ export function createStartupStore(services, { session, toast }) {
     },
 
     /** File deletion blocks the thread, so call this once the first screen is visible. */
-    deleteStaleFiles() {
-      const showError = (error) =>
-        toast.getState().showError(error, "transfer.errors.cleanupFailed");
-      services.temporaryFiles.deleteStaleFiles().catch(showError);
+    async finishStartup() {
+      if (hasFinishedStartup) return;
+      hasFinishedStartup = true;
+      const { showError } = toast.getState();
+      await services.interruptedEdits.storePendingPhoto().catch(showError);
+      await services.temporaryFiles
+        .deleteTemporaryFiles()
+        .catch((error) => showError(error, "transfer.errors.cleanupFailed"));
+      // Last, because a reload discards the picker's pending photo.
+      await adapters.system.reloadIfActivityWasRecreated().catch(showError);
     },
   }));
 }

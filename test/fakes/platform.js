@@ -38,6 +38,7 @@ export function createFakeSystem() {
         system.isBackButtonBlocked = false;
       };
     },
+    async reloadIfActivityWasRecreated() {},
     async allowScreenSleep() {
       system.isScreenKeptAwake = false;
     },

@@ -142,8 +142,6 @@ describe("cell photos", () => {
     photos.takePhoto = () => new Promise(() => {});
     await pressControl("Take photo");
     photos.pendingPhoto = {};
-    // A process that is ended runs no unmount cleanup.
-    app.services.photos.deleteUnreferencedPhotos = async () => {};
 
     const restartedApp = { ...app, ...(await restartApp(app, "/boards")) };
     await passGate("Press and hold to unlock");

@@ -10,7 +10,6 @@ import { SettingRow } from "@/components/ui/SettingRow";
 import { TextField } from "@/components/ui/TextField";
 import { Touchable } from "@/components/ui/Touchable";
 import { AVATAR_COLORS, TIERS } from "@/domain/learner";
-import { useServices } from "@/hooks/useApp";
 import { useColors, useStyles } from "@/hooks/useTheme";
 import { t } from "@/i18n";
 import { AVATAR_ACCENTS } from "@/theme/colors";
@@ -43,13 +42,15 @@ function ColorPicker({ value, onChange }) {
   );
 }
 
-/** The fields of a learner's `profile`. `onChange` receives only the fields that changed. */
-export function ProfileFields({ profile, nameError, onChange, nameFieldProps }) {
+/**
+ * The fields of a learner's `profile`. `onChange` receives only the fields that changed.
+ * @param {{ onAddPhoto: (source: string) => Promise<?string> }} props It returns the photo's path.
+ */
+export function ProfileFields({ profile, nameError, onChange, onAddPhoto, nameFieldProps }) {
   const styles = useStyles(createStyles);
-  const { photos } = useServices();
 
   async function addPhoto(source) {
-    const avatarUri = await photos.addPhoto(source);
+    const avatarUri = await onAddPhoto(source);
     if (avatarUri) await onChange({ avatarUri });
   }
 

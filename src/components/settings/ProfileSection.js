@@ -2,12 +2,13 @@ import { useState } from "react";
 
 import { ProfileFields } from "@/components/learners/ProfileFields";
 import { SectionCard } from "@/components/ui/Card";
-import { useAppStore, useLearner, useToast } from "@/hooks/useApp";
+import { useAppStore, useLearner, useServices, useToast } from "@/hooks/useApp";
 import { t } from "@/i18n";
 import { getErrorText } from "@/i18n/errorText";
 
 /** Like every setting, a change is stored at once; an invalid name stays in its field with the reason. */
 export function ProfileSection() {
+  const { photos } = useServices();
   const learner = useLearner();
   const updateLearner = useAppStore("session", (session) => session.updateLearner);
   const { showSaveError } = useToast();
@@ -31,6 +32,7 @@ export function ProfileSection() {
         profile={{ ...learner, name }}
         nameError={nameError}
         onChange={changeProfile}
+        onAddPhoto={photos.addPhoto}
       />
     </SectionCard>
   );

@@ -44,10 +44,7 @@ function TouchSurface({ children }) {
 
 /** Starts the app, and surrounds its routes with the theme, touch handling and failure screens. */
 export function AppShell({ children }) {
-  const { status, error, startApp, deleteStaleFiles } = useAppStore(
-    "startup",
-    (startup) => startup,
-  );
+  const { status, error, startApp, finishStartup } = useAppStore("startup", (startup) => startup);
   // If the fonts fail to load, the app starts in the system font.
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isStarted = status !== "loading" && (areFontsLoaded || fontError !== null);
@@ -59,8 +56,8 @@ export function AppShell({ children }) {
   useEffect(() => {
     if (!isStarted) return;
     SplashScreen.hideAsync();
-    deleteStaleFiles();
-  }, [isStarted, deleteStaleFiles]);
+    finishStartup();
+  }, [isStarted, finishStartup]);
 
   if (!isStarted) return null;
   return (

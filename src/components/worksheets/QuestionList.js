@@ -83,7 +83,9 @@ export function QuestionList({ ref, editor, header, canAddPage }) {
         label={t("worksheets.review.addQuestion")}
         onPress={() => insertQuestion(draft.questions.length)}
       />
-      {canAddPage && <AddPhotoPage onAdd={(page) => editDraft(drafts.appendDraft, page)} />}
+      {canAddPage && (
+        <AddPhotoPage draft={draft} onAdd={(page) => editDraft(drafts.appendDraft, page)} />
+      )}
     </Column>
   );
 

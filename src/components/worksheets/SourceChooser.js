@@ -27,7 +27,9 @@ function SourceCard({ name, icon, onPress }) {
 
 function SourceCards({ startImport, onType, onPaste }) {
   const { importTextFile, importPdf, importPhoto } = useServices().worksheetImport;
-  const startPhoto = (source) => startImport((options) => importPhoto(source, options));
+  const learnerId = useLearner().id;
+  const startPhoto = (source) =>
+    startImport((options) => importPhoto(source, { ...options, learnerId }));
   return (
     <Row wraps gap="lg" style={styles.cards}>
       <SourceCard name="type" icon="create" onPress={onType} />
