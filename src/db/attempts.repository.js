@@ -34,6 +34,18 @@ export function listAttempts(executor, learnerId, mode) {
   );
 }
 
+/** Only the columns that the gradebook shows: reading values is most of this query's time. */
+export function listGradebookAttempts(executor, learnerId) {
+  return executor.getAll(
+    `SELECT historyId, title, state, submittedAt, voidedAt, scorePct,
+       iif(submittedAt IS NULL, startedAt, NULL) AS startedAt,
+       worksheetId IS NULL AS isWorksheetRemoved
+     FROM attempts WHERE learnerId = ? AND mode = 'graded'
+     ORDER BY coalesce(submittedAt, attempts.startedAt) DESC, rowid DESC`,
+    [learnerId],
+  );
+}
+
 export function listHistoryAttempts(executor, learnerId, historyId) {
   return executor.getAll(
     `SELECT ${SUMMARY_COLUMNS} FROM attempts

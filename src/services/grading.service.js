@@ -55,7 +55,7 @@ export function createGradingService({ adapters, database, systemSheets }) {
     /** See `summarizeGradebook`. */
     async getGradebook(learnerId) {
       return summarizeGradebook(
-        await attemptsRepository.listAttempts(database, learnerId, "graded"),
+        await attemptsRepository.listGradebookAttempts(database, learnerId),
       );
     },
 

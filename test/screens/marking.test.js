@@ -128,6 +128,26 @@ test("unmarked work reads Awaiting marking, never 0%", async () => {
   expect(screen.queryByText("0%")).toBeNull();
 });
 
+test("an unfinished attempt at a removed worksheet can be read and submitted", async () => {
+  await startAsAdult({
+    url: "/gradebook",
+    async arrange({ services, learner }) {
+      const { id } = await storeWorksheet({ services, learner });
+      const attempt = await services.attempts.openAttempt(learner.id, id);
+      await services.attempts.saveAnswer(attempt, 0, "KITT");
+      await services.worksheets.removeWorksheet(id);
+    },
+  });
+  await pressControl("Animals, 0 attempts, Today, Not finished");
+  await pressControl(/^Attempt 1/);
+
+  await pressControl("Submit it as it is");
+  await pressControl("Submit");
+
+  expect(screen.getByText("KITT")).toBeOnTheScreen();
+  expect(screen.getByText("4 to mark")).toBeOnTheScreen();
+});
+
 test("a mark changed through the history shows in the gradebook", async () => {
   await startWithAttempt("/gradebook", { marks: MARKS_FOR_63 });
   await pressControl(/^Animals/);

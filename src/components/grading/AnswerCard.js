@@ -18,6 +18,8 @@ import { FONTS, SPACING } from "@/theme/tokens";
 import { MarkButtons } from "./MarkButtons";
 
 const MAX_TITLE_SIZE_LENGTH = 60;
+// Larger text would break a word across lines on a phone, which hides how it was spelled.
+const MAX_ANSWER_FONT_SCALE = 1.4;
 
 function AnswerText({ answer }) {
   const settings = useSettings();
@@ -28,7 +30,10 @@ function AnswerText({ answer }) {
       {isBlankAnswer(answer) ? (
         <AppText color={colors.secondaryText}>{t("grading.marking.blank")}</AppText>
       ) : (
-        <AppText variant={text.length > MAX_TITLE_SIZE_LENGTH ? "heading" : "title"}>
+        <AppText
+          variant={text.length > MAX_TITLE_SIZE_LENGTH ? "heading" : "title"}
+          maxFontSizeMultiplier={MAX_ANSWER_FONT_SCALE}
+        >
           {formatMessage(text, settings)}
         </AppText>
       )}

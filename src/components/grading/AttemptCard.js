@@ -22,9 +22,7 @@ export function AttemptCard(props) {
     >
       <Row wraps fills gap="sm">
         <Column gap={null} style={styles.text}>
-          <AppText variant="strong" numberOfLines={2}>
-            {title}
-          </AppText>
+          <AppText variant="strong">{title}</AppText>
           <AppText variant="secondary">{detailText}</AppText>
         </Column>
         {!isResultHidden && <AttemptResult attempt={attempt} />}

@@ -20,13 +20,13 @@ function groupByHistory(attempts) {
 }
 
 function summarizeHistory(attempts) {
-  const [{ historyId, title, worksheetId }] = attempts;
+  const [{ historyId, title, isWorksheetRemoved }] = attempts;
   const marked = filterByStatus(attempts, "marked");
   const waiting = filterByStatus(attempts, "submitted");
   return {
     historyId,
     title,
-    isWorksheetRemoved: worksheetId === null,
+    isWorksheetRemoved: Boolean(isWorksheetRemoved),
     attemptCount: marked.length + waiting.length,
     waitingCount: waiting.length,
     shownAttempt: marked[0] ?? waiting[0] ?? attempts[0],
