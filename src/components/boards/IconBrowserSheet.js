@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FlatList, ScrollView, StyleSheet, View } from "react-native";
+import { FlatList, ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
@@ -7,7 +7,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { useScreenSize } from "@/hooks/useScreenSize";
 import { t } from "@/i18n";
 import { ICON_CATEGORIES } from "@/theme/icons";
-import { SPACING } from "@/theme/tokens";
+import { MAX_FONT_SCALE, SPACING } from "@/theme/tokens";
 
 import { IconTile } from "./IconTile";
 
@@ -20,8 +20,10 @@ export function IconBrowserSheet({ icons, selectedKey, onSelect, onClose }) {
   const { width, height } = useScreenSize();
   const selectedCategory = icons.find((icon) => icon.key === selectedKey)?.category;
   const [category, setCategory] = useState(selectedCategory ?? ICON_CATEGORIES[0]);
+  const { fontScale } = useWindowDimensions();
+  const tileWidth = MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   const listWidth = Math.min(width, MAX_SHEET_WIDTH) - SHEET_MARGINS;
-  const columnCount = Math.max(2, Math.floor(listWidth / MIN_TILE_WIDTH));
+  const columnCount = Math.max(2, Math.floor(listWidth / tileWidth));
   const options = ICON_CATEGORIES.map((value) => ({
     value,
     label: t(`boards.iconCategories.${value}`),
