@@ -8,11 +8,14 @@ import { AppProvider } from "@/hooks/useApp";
 /** Starts the app on the `adapters` of an entry point. */
 export function registerApp(adapters) {
   const routes = require.context("../app", true, /\.js$/);
+  const { LayoutRoot } = adapters;
 
   function App() {
     return (
       <AppProvider adapters={adapters}>
-        <ExpoRoot context={routes} />
+        <LayoutRoot>
+          <ExpoRoot context={routes} />
+        </LayoutRoot>
       </AppProvider>
     );
   }

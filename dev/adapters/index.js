@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { openDatabaseAsync } from "expo-sqlite";
+import { Fragment } from "react";
 
 import { createFeedClient } from "@/services/feed/feedClient";
 
@@ -37,6 +38,7 @@ export function createPreviewAdapters(inspector) {
     network: createNetwork(),
     keyboard: createKeyboard(),
     feedClient: createFeedClient({ baseUrl: "/feed", userAgent: null }),
+    LayoutRoot: Fragment,
     WebViewHost: createWebViewHost(blobStore, inspector),
   };
 }

@@ -5,6 +5,7 @@ import { documents } from "./documents";
 import { files } from "./files";
 import { haptics } from "./haptics";
 import { keyboard } from "./keyboard";
+import { LayoutRoot } from "./LayoutRoot";
 import { network } from "./network";
 import { personalVoice } from "./personalVoice";
 import { photos } from "./photos";
@@ -32,5 +33,6 @@ export const deviceAdapters = {
   textRecognition,
   network,
   keyboard,
+  LayoutRoot,
   WebViewHost,
 };

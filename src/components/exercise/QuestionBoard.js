@@ -24,6 +24,7 @@ function FinishedRow({ isOpen, children }) {
           color={color}
           allowFontScaling={false}
           numberOfLines={1}
+          style={{ flexShrink: 1 }}
         >
           {t(isOpen ? "lessons.player.answered" : "lessons.player.correct")}
         </AppText>

@@ -42,7 +42,7 @@ function Tab({ name, isSelected, onPress }) {
         color={color}
         numberOfLines={1}
         allowFontScaling={!isNarrow}
-        style={isNarrow && styles.narrowLabel}
+        style={[styles.label, isNarrow && styles.narrowLabel]}
       >
         {label}
       </AppText>
@@ -67,7 +67,10 @@ export function TabBar({ state, navigation }) {
 
 const styles = StyleSheet.create({
   tab: {
-    flex: 1,
+    // With `flex: 1`, Yoga would read the flexBasis "auto" of narrowTab as 0.
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
@@ -76,5 +79,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   narrowTab: { flexDirection: "column", flexBasis: "auto", gap: 0, minHeight: 54, minWidth: 54 },
+  label: { flexShrink: 1 },
   narrowLabel: { fontSize: 12, lineHeight: 16 },
 });
