@@ -1,6 +1,8 @@
 import { requireNativeModule } from "expo";
 import { Keyboard, Platform, TextInput } from "react-native";
 
+import { letterlarkDevice } from "../../modules/letterlark-device";
+
 // expo-key-event exports only hooks, so this adapter subscribes to the module that they wrap.
 const keyEventModule = requireNativeModule("ExpoKeyEvent");
 
@@ -27,7 +29,8 @@ function restartListening() {
   keyEventModule.startListening();
 }
 
-function subscribe(listener) {
+/** With `hasSwitches`, Space and Enter are also reported from Android's dialogs, without a release. */
+function subscribe(listener, { hasSwitches } = {}) {
   // A release reports the key of its press, although Shift may have changed in between.
   const pressedKeyByCode = new Map();
 
@@ -49,6 +52,9 @@ function subscribe(listener) {
     keyEventModule.addListener("onKeyRelease", handleRelease),
     Keyboard.addListener("keyboardDidHide", restartListening),
   ];
+  if (hasSwitches && Platform.OS === "android") {
+    subscriptions.push(letterlarkDevice.addListener("onDialogSwitchPress", handlePress));
+  }
   subscriberCount += 1;
   restartListening();
 

@@ -58,6 +58,20 @@ describe("keyboard", () => {
     expect(events).toEqual([]);
   });
 
+  it.each([
+    [true, 1],
+    [false, 0],
+  ])("with hasSwitches %p reports %i presses from an Android dialog", (hasSwitches, callCount) => {
+    jest.replaceProperty(Platform, "OS", "android");
+    const listener = jest.fn();
+    const unsubscribeSecond = keyboard.subscribe(listener, { hasSwitches });
+
+    requireNativeModule("LetterlarkDevice").emit("onDialogSwitchPress", { key: "62" });
+    unsubscribeSecond();
+
+    expect(listener).toHaveBeenCalledTimes(callCount);
+  });
+
   it("takes the focus back after text entry", () => {
     DeviceEventEmitter.emit("keyboardDidHide", {});
     expect(keyEventModule.startListening).toHaveBeenCalledTimes(1);

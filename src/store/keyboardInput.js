@@ -39,7 +39,7 @@ export function connectKeyboard({ adapters }, { session, keyInput, scanner }) {
     const { hardwareKeyboard, scanMode } = session.getState().settings;
     const isEnabled = hardwareKeyboard || scanMode !== "off";
     if (isEnabled && isLearnerScopeActive(keyInput.getState().scopes)) {
-      unsubscribe ??= adapters.keyboard.subscribe(handleKey);
+      unsubscribe ??= adapters.keyboard.subscribe(handleKey, { hasSwitches: scanMode !== "off" });
     } else {
       unsubscribe?.();
       unsubscribe = null;
