@@ -7,17 +7,31 @@ export function createSystemSheetService() {
   const CLOSE_DELAY_MS = 2000;
   let openCount = 0;
   let lastSettledAtMs = -Infinity;
+  const listeners = new Set();
+
+  function changeOpenCount(difference) {
+    openCount += difference;
+    listeners.forEach((listener) => listener());
+  }
 
   return {
     /** Runs `openSheet` and returns its result. */
     async present(openSheet) {
-      openCount += 1;
+      changeOpenCount(1);
       try {
         return await openSheet();
       } finally {
-        openCount -= 1;
         lastSettledAtMs = Date.now();
+        changeOpenCount(-1);
       }
+    },
+
+    isOpen: () => openCount > 0,
+
+    /** Calls `listener` whenever `isOpen` may have changed. */
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
 
     isPresenting: () => openCount > 0 || Date.now() - lastSettledAtMs < CLOSE_DELAY_MS,

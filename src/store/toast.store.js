@@ -11,6 +11,14 @@ export function createToastStore() {
 
   return createStore((set, get) => ({
     toast: null,
+    /** The last of these layers shows the toast. */
+    layerIds: [],
+
+    /** @returns {Function} Removes the layer. */
+    addLayer(layerId) {
+      set({ layerIds: [...get().layerIds, layerId] });
+      return () => set({ layerIds: get().layerIds.filter((id) => id !== layerId) });
+    },
 
     /**
      * @param {string} text

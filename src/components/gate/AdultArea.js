@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { useEffect, useState } from "react";
+import { useEffect, useState, useSyncExternalStore } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -71,12 +71,17 @@ export function AdultArea({ children }) {
   const [wasUnlocked, setWasUnlocked] = useState(false);
   if (isUnlocked && !wasUnlocked) setWasUnlocked(true);
   useAdultAreaCleanup();
+  // Dismissing an iOS modal that is below a share or print sheet closes only that sheet, and leaves
+  // an empty modal that blocks every touch.
+  const { systemSheets } = useServices();
+  const isSystemSheetOpen = useSyncExternalStore(systemSheets.subscribe, systemSheets.isOpen);
+  const areSheetsHidden = !isUnlocked && !isSystemSheetOpen;
 
   return (
     <View style={styles.fill}>
       {wasUnlocked && (
         <View style={[styles.fill, !isUnlocked && styles.hidden]}>
-          <SheetsHiddenContext value={!isUnlocked}>{children}</SheetsHiddenContext>
+          <SheetsHiddenContext value={areSheetsHidden}>{children}</SheetsHiddenContext>
         </View>
       )}
       {!isUnlocked && <GateCover hasOpenScreen={wasUnlocked} />}

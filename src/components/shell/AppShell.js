@@ -4,7 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { View } from "react-native";
 
-import { Toast } from "@/components/ui/Toast";
+import { Toast, ToastAnnouncer } from "@/components/ui/Toast";
 import { useAppStore } from "@/hooks/useApp";
 import { useGateLocking } from "@/hooks/useGateLocking";
 import { ColorsContext, useColors } from "@/hooks/useTheme";
@@ -69,6 +69,7 @@ export function AppShell({ children }) {
           <ErrorBoundary>{children}</ErrorBoundary>
         )}
         <Toast />
+        <ToastAnnouncer />
         <SpeechFailureNotice />
         <WebViewPages />
       </TouchSurface>

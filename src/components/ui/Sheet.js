@@ -11,6 +11,7 @@ import { AppText, MaxFontScaleContext } from "./AppText";
 import { Button } from "./Button";
 import { Row } from "./Flex";
 import { KeyScope } from "./KeyScope";
+import { Toast } from "./Toast";
 
 /** True below the parent gate's cover, where an open sheet would otherwise show above the gate. */
 export const SheetsHiddenContext = createContext(false);
@@ -88,6 +89,7 @@ export function Sheet(props) {
           </KeyboardAvoidingView>
         </MaxFontScaleContext>
       </KeyScope>
+      <Toast />
     </Modal>
   );
 }

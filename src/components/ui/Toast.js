@@ -1,7 +1,7 @@
-import { useEffect } from "react";
+import { useEffect, useId, useLayoutEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
-import { useAppStore } from "@/hooks/useApp";
+import { useAppStore, useToast } from "@/hooks/useApp";
 import { useScreenSize } from "@/hooks/useScreenSize";
 import { useColors } from "@/hooks/useTheme";
 import { MIN_TARGET_SIZE, RADII, SPACING } from "@/theme/tokens";
@@ -16,16 +16,28 @@ const TONES = {
   error: { icon: "alert-circle", accent: "danger" },
 };
 
-/** The current toast. It lies over the header, and touches pass through all but its action. */
-export function Toast() {
-  const colors = useColors();
-  const { insets } = useScreenSize();
+/** Reads each toast to a screen reader. */
+export function ToastAnnouncer() {
   const toast = useAppStore("toast", (state) => state.toast);
-  const hideToast = useAppStore("toast", (state) => state.hideToast);
-
   useEffect(() => {
     if (toast) AccessibilityInfo.announceForAccessibility(toast.text);
   }, [toast]);
+  return null;
+}
+
+/**
+ * The current toast. It lies over the header, and touches pass through all but its action. A sheet
+ * covers the app's instance, so each sheet mounts its own, and only the latest instance shows.
+ */
+export function Toast() {
+  const colors = useColors();
+  const { insets } = useScreenSize();
+  const layerId = useId();
+  const { addLayer, hideToast } = useToast();
+  const toast = useAppStore("toast", (state) =>
+    state.layerIds.at(-1) === layerId ? state.toast : null,
+  );
+  useLayoutEffect(() => addLayer(layerId), [addLayer, layerId]);
 
   if (!toast) return null;
   const { icon, accent } = TONES[toast.tone];
