@@ -40,6 +40,13 @@ const i18n = new I18n({
   },
 });
 
+// The default interpolation makes one pass per placeholder, and so also expands those in a value.
+i18n.interpolate = (_i18n, message, values) =>
+  message.replace(
+    i18n.placeholder,
+    (placeholder, name) => values[name] ?? i18n.missingPlaceholder(i18n, placeholder),
+  );
+
 /**
  * Returns the user text for `translationKey`, whose first segment is the name of a file in en/.
  * @param {string} translationKey

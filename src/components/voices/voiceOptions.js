@@ -11,7 +11,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 function describeLocale(locale) {
   const tag = locale.replace("_", "-");
   const fallbackKey = tag.startsWith("en") ? "otherEnglish" : "otherLanguage";
-  const defaultValue = t(`voices.system.${fallbackKey}`, { locale: tag });
+  const defaultValue = t(`voices.system.${fallbackKey}`, { tag });
   return t(`voices.system.locales.${tag}`, { defaultValue });
 }
 
