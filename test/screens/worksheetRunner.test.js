@@ -254,3 +254,15 @@ test("a switch user reads, answers, submits and returns to the Board", async () 
   expect(await listSubmittedTexts(app)).toEqual([["C"]]);
   expect(screen).toHavePathname("/board");
 });
+
+test("an answer that could not be saved survives Talk while the database fails", async () => {
+  const { adapters } = await startWorksheet();
+  adapters.sqlite.beforeStatement = () => {
+    throw new Error("disk I/O error");
+  };
+  await spellText("ca");
+
+  await tapStepKeys("talk", "return");
+
+  expect(getMessageText()).toBe("CA");
+});

@@ -4,13 +4,16 @@ import { RecordScreen } from "@/components/ui/RecordScreen";
 import { WorksheetReview } from "@/components/worksheets/WorksheetReview";
 import { createDraft } from "@/domain/worksheets/draft";
 import { useLearner, useServices } from "@/hooks/useApp";
-import { useQuery } from "@/hooks/useQuery";
+import { useInitialQuery } from "@/hooks/useInitialQuery";
 
 export default function EditWorksheetScreen() {
   const { worksheetId } = useLocalSearchParams();
   const { worksheets } = useServices();
   const learner = useLearner();
-  const query = useQuery(() => worksheets.findWorksheet(learner.id, worksheetId), worksheetId);
+  const query = useInitialQuery(
+    () => worksheets.findWorksheet(learner.id, worksheetId),
+    worksheetId,
+  );
 
   return (
     <RecordScreen query={query}>
