@@ -96,3 +96,11 @@ test("Settings stores a changed Tap Guard", async () => {
 
   expect((await services.learners.loadSession(learner.id)).settings.tapGuardMs).toBe(350);
 });
+
+test("typing a taken name in Settings, key by key, keeps the learner's own name", async () => {
+  const { services } = await startAsAdult({ url: "/settings", arrange: addNoor });
+
+  for (const name of ["N", "No", "Noo", "Noor"]) await fillField("Name", name);
+
+  expect(await services.learners.listLearners()).toMatchObject([{ name: "Noor" }, { name: "Sam" }]);
+});

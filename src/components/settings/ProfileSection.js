@@ -12,15 +12,20 @@ export function ProfileSection() {
   const learner = useLearner();
   const updateLearner = useAppStore("session", (session) => session.updateLearner);
   const { showSaveError } = useToast();
+  const [originalName] = useState(learner.name);
   const [name, setName] = useState(learner.name);
   const [nameError, setNameError] = useState(null);
 
-  function changeName(nextName) {
+  async function changeName(nextName) {
     setName(nextName);
-    return updateLearner({ name: nextName }).then(
-      () => setNameError(null),
-      (error) => setNameError(getErrorText(error, "common.errors.saveFailed")),
-    );
+    try {
+      await updateLearner({ name: nextName });
+      setNameError(null);
+    } catch (error) {
+      setNameError(getErrorText(error, "common.errors.saveFailed"));
+      // The stored name is what the field held one key earlier, such as "Noo" for a taken "Noor".
+      await updateLearner({ name: originalName }).catch(showSaveError);
+    }
   }
 
   const changeProfile = (changes) =>
