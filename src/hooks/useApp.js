@@ -41,7 +41,7 @@ export function useUpdateSettings() {
   return useAppStore("session", (session) => session.updateSettings);
 }
 
-/** Returns `{ showToast, showError, showSaveError }` without subscribing to the current toast. */
+/** Returns the toast store's actions without subscribing to the current toast. */
 export function useToast() {
   return useStores().toast.getInitialState();
 }

@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { t } from "@/i18n";
 import { getErrorText } from "@/i18n/errorText";
 
 const SHORT_DURATION_MS = 2500;
@@ -29,6 +30,26 @@ export function createToastStore() {
       set({ toast: { text, tone, action } });
       const durationMs = action || tone === "error" ? LONG_DURATION_MS : SHORT_DURATION_MS;
       hideTimer = setTimeout(get().hideToast, durationMs);
+    },
+
+    /**
+     * Offers to undo a deletion. An earlier offer that is still on show returns after this one is
+     * taken, so that a double tap on Delete loses nothing.
+     * @param {() => Promise<void> | void} undoDeletion
+     */
+    showUndoToast(text, undoDeletion) {
+      const previousToast = get().toast;
+
+      async function onPress() {
+        try {
+          await undoDeletion();
+          if (previousToast?.action) get().showToast(previousToast.text, previousToast);
+        } catch (error) {
+          get().showSaveError(error);
+        }
+      }
+
+      get().showToast(text, { tone: "info", action: { label: t("common.undo"), onPress } });
     },
 
     showError(error, fallbackKey) {

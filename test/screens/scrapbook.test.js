@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
+  answerGateSum,
   fillField,
   getMessageText,
   listSpokenTexts,
@@ -109,4 +110,16 @@ test("Undo restores a deleted entry", async () => {
   await pressControl("Undo");
 
   expect(screen.getByText("CAT")).toBeOnTheScreen();
+});
+
+test("Undo restores both entries after a double tap on Delete", async () => {
+  const { services, learner } = await startWithEntries("CAT", "DOG");
+  fireEvent.press(screen.getAllByRole("button", { name: "Delete" })[0]);
+  await answerGateSum();
+  await pressControl("Delete");
+
+  await pressControl("Undo");
+  await pressControl("Undo");
+
+  expect(await services.scrapbook.listEntries(learner.id)).toHaveLength(2);
 });

@@ -9,19 +9,18 @@ import { t } from "@/i18n";
 
 export default function ScrapbookScreen() {
   const { scrapbook } = useServices();
-  const { showToast } = useToast();
+  const { showUndoToast } = useToast();
   const learner = useLearner();
   const query = useQuery(() => scrapbook.listEntries(learner.id));
 
-  const [restoreEntry] = useAction(async (entry) => {
+  async function restoreEntry(entry) {
     await scrapbook.restoreEntry(entry);
     await query.reload();
-  });
+  }
 
   const [deleteEntry] = useAction(async (entry) => {
     await scrapbook.deleteEntry(entry.id);
-    const action = { label: t("common.undo"), onPress: () => restoreEntry(entry) };
-    showToast(t("scrapbook.deleted"), { tone: "info", action });
+    showUndoToast(t("scrapbook.deleted"), () => restoreEntry(entry));
     await query.reload();
   });
 

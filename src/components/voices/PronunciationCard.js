@@ -12,16 +12,12 @@ import { ListenButton } from "./ListenButton";
 
 export function PronunciationCard({ entry, onEdit }) {
   const { saveEntry, deleteEntry } = useStores().pronunciations.getState();
-  const { showToast, showSaveError } = useToast();
+  const { showUndoToast } = useToast();
   const { id, word, spokenAs } = entry;
 
   const [deleteWithUndo] = useAction(async () => {
     await deleteEntry(id);
-    const action = {
-      label: t("common.undo"),
-      onPress: () => saveEntry(entry).catch(showSaveError),
-    };
-    showToast(t("voices.pronunciations.deleted", { word }), { tone: "info", action });
+    showUndoToast(t("voices.pronunciations.deleted", { word }), () => saveEntry(entry));
   });
 
   return (

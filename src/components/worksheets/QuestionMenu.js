@@ -25,7 +25,7 @@ function SplitSheet({ parts, onSplit, onClose }) {
 
 /** Reorders, joins, splits or deletes the question at `index`. It is open while `index` is set. */
 export function QuestionMenu({ draft, index, editDraft, onInsert, onClose }) {
-  const { showToast } = useToast();
+  const { showUndoToast } = useToast();
   const [splitIndex, setSplitIndex] = useState(null);
 
   if (splitIndex !== null) {
@@ -46,9 +46,9 @@ export function QuestionMenu({ draft, index, editDraft, onInsert, onClose }) {
 
   function deleteQuestion() {
     editDraft(drafts.removeQuestion, index);
-    const onPress = () => editDraft(drafts.insertQuestion, index, question);
-    const action = { label: t("common.undo"), onPress };
-    showToast(t("worksheets.questionMenu.deleted", { number }), { tone: "info", action });
+    showUndoToast(t("worksheets.questionMenu.deleted", { number }), () =>
+      editDraft(drafts.insertQuestion, index, question),
+    );
   }
 
   function createItem(name, icon, onPress) {
