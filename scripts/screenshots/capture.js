@@ -13,7 +13,7 @@ function scaleText({ textScale, barTextScale }) {
     const isIcon = /^\p{Private_Use}$/u.test(element.textContent);
     const isScalable = element.matches("input, textarea") || (hasText && !isIcon);
     return (
-      isScalable && !element.closest('[data-testid^="key-"], [data-testid="message-viewport"]')
+      isScalable && !element.closest('svg, [data-testid^="key-"], [data-testid="message-viewport"]')
     );
   });
   // Read every size before writing one, or nested text would be scaled twice.
@@ -23,7 +23,9 @@ function scaleText({ textScale, barTextScale }) {
     return { element, fontSize, lineHeight, inlineStyle };
   });
   for (const { element, fontSize, lineHeight } of originals) {
-    const scale = element.closest('[data-testid$="-bar"]') ? barTextScale : textScale;
+    const scale = element.closest('[data-testid$="-bar"], [data-testid="exercise-panel"]')
+      ? barTextScale
+      : textScale;
     element.style.fontSize = `calc(${fontSize} * ${scale})`;
     if (lineHeight !== "normal") element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
   }

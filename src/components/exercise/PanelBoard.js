@@ -17,7 +17,7 @@ export function PanelBoard({ accent, mainKey, secondaryKey, children }) {
   const { panel, padding, main, secondary } = calculatePanelGeometry(geometry);
   return (
     <>
-      <Card accent={accent} style={[styles.panel, panel, { padding }]}>
+      <Card testID="exercise-panel" accent={accent} style={[styles.panel, panel, { padding }]}>
         <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
       </Card>
       {secondaryKey && <ActionKey {...secondaryKey} rect={secondary} />}

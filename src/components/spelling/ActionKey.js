@@ -24,7 +24,12 @@ export function ActionKey({ icon, tone = "action", ...keyProps }) {
           ) : (
             <Icon name={icon} size={iconSize} color={color} />
           )}
-          <KeyText fontSize={isSmall ? 14 : 17} color={color}>
+          <KeyText
+            fontSize={isSmall ? 14 : 17}
+            color={color}
+            lineCount={isSmall ? 1 : 2}
+            style={!isSmall && styles.label}
+          >
             {label}
           </KeyText>
         </>
@@ -34,6 +39,7 @@ export function ActionKey({ icon, tone = "action", ...keyProps }) {
 }
 
 const styles = StyleSheet.create({
+  label: { paddingHorizontal: 8 },
   spaceGlyph: {
     borderWidth: 2,
     borderTopWidth: 0,
