@@ -64,6 +64,7 @@ module.exports = {
       },
     ],
     "./plugins/withDataExtractionRules",
+    "./plugins/withNavigationConfigChange",
     "./plugins/withoutMlKitUploads",
   ],
 };

@@ -87,6 +87,14 @@ describe("prebuilt native projects", () => {
     ]);
   });
 
+  it("keeps the Android activity when a keyboard or switch connects", () => {
+    const [changes] = listMatches(manifest, /android:configChanges="([^"]+)"/g);
+
+    expect(changes.split("|")).toEqual(
+      expect.arrayContaining(["keyboard", "keyboardHidden", "navigation"]),
+    );
+  });
+
   it("turns off Android backup", () => {
     expect(manifest).toContain('android:allowBackup="false"');
     expect(manifest).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
