@@ -1,3 +1,5 @@
+import { createSerialQueue } from "@/utils/createSerialQueue";
+
 import { applyMigrations } from "./migrations";
 
 // None of these is SQLite's default. secure_delete overwrites the text of deleted rows.
@@ -48,7 +50,7 @@ async function runInTransaction(connection, work) {
  */
 export function createDatabase(sqlite) {
   let openConnection = null;
-  let queueTail = Promise.resolve();
+  const enqueueOperation = createSerialQueue();
 
   async function connect() {
     const connection = await sqlite.openDatabase();
@@ -62,25 +64,23 @@ export function createDatabase(sqlite) {
     }
   }
 
-  function enqueue(operation) {
-    const result = queueTail.then(async () => {
+  function withConnection(operation) {
+    return enqueueOperation(async () => {
       openConnection ??= await connect();
       return operation(openConnection);
     });
-    queueTail = Promise.allSettled([result]).then(() => undefined);
-    return result;
   }
 
   return {
-    ...createExecutor(enqueue),
+    ...createExecutor(withConnection),
 
     /** Resolves when the database is open and migrated, and every earlier operation has ended. */
-    waitUntilReady: () => enqueue(() => undefined),
+    waitUntilReady: () => withConnection(() => undefined),
 
     /**
      * Runs `work` atomically. Inside it use only its parameter: the queue is blocked until it ends.
      * @param {(transaction: Executor) => Promise<*>} work
      */
-    transaction: (work) => enqueue((connection) => runInTransaction(connection, work)),
+    transaction: (work) => withConnection((connection) => runInTransaction(connection, work)),
   };
 }

@@ -13,13 +13,6 @@ export async function countLearnedWords(executor, learnerId) {
   return wordCount;
 }
 
-export async function listPromptItems(executor, learnerId) {
-  const rows = await executor.getAll("SELECT items FROM prompt_sets WHERE learnerId = ?", [
-    learnerId,
-  ]);
-  return rows.flatMap(({ items }) => JSON.parse(items));
-}
-
 /** Adds to the stored counts. REPLACE assigns a new rowid, so rowid orders pairs by last use. */
 export function addWordPairs(executor, learnerId, pairs) {
   return executor.run(

@@ -1,12 +1,13 @@
+import { collapseWhitespace } from "./text";
 import { applyAnswerKey, splitAnswerKey } from "./worksheets/answerKey";
 import { moveBareAnswerLines, readBlockQuestions } from "./worksheets/blockQuestions";
 import { removeBoilerplate } from "./worksheets/boilerplate";
 import { splitInlineLists } from "./worksheets/inlineLists";
 import { markLines } from "./worksheets/numbering";
-import { liftMatchingChoices, splitDashedPairs } from "./worksheets/pairedLists";
+import { moveMatchingChoices, splitDashedPairs } from "./worksheets/pairedLists";
 import { groupQuestionBlocks } from "./worksheets/questionBlocks";
 import { readQuestionTable } from "./worksheets/questionTable";
-import { collapseWhitespace, normalizeText, PAGE_BREAK, splitLines } from "./worksheets/textLines";
+import { normalizeText, PAGE_BREAK, splitLines } from "./worksheets/textLines";
 import { extractTitle } from "./worksheets/title";
 import { attachProblemStatements, markUnnumberedQuestions } from "./worksheets/unnumberedQuestions";
 import { joinWrappedLines } from "./worksheets/wrappedLines";
@@ -79,7 +80,7 @@ function parseLines(text) {
   const markedLines = markLines(splitInlineLists(sheetLines, { isAnswerKey: false }));
   const hasMarkedQuestions = markedLines.some((line) => line.kind === "question");
   const { title, bodyLines } = extractTitle(markedLines, { hasMarkedQuestions });
-  const joinedLines = liftMatchingChoices(joinWrappedLines(bodyLines));
+  const joinedLines = moveMatchingChoices(joinWrappedLines(bodyLines));
   const { blocks, trailingLines } = groupQuestionBlocks(
     hasMarkedQuestions ? joinedLines : markUnnumberedQuestions(joinedLines),
   );

@@ -8,6 +8,7 @@ import {
 } from "@/domain/message";
 import { applySuggestion } from "@/domain/prediction/words";
 import { t } from "@/i18n";
+import { formatCount } from "@/i18n/numbers";
 
 import { useServices, useStores } from "./useApp";
 
@@ -29,7 +30,7 @@ function createComposerActions(composer, speech, { session, toast }) {
   }
 
   function showMessageFull() {
-    const maxLength = MAX_MESSAGE_LENGTH.toLocaleString("en-US");
+    const maxLength = formatCount(MAX_MESSAGE_LENGTH);
     toast.getState().showToast(t("board.messageFull", { maxLength }), { tone: "error" });
   }
 

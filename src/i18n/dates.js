@@ -15,7 +15,17 @@ export function formatRelativeDay(isoDate, now = new Date()) {
   if (ageInDays === 0) return t("common.today");
   if (ageInDays === 1) return t("common.yesterday");
   if (ageInDays > 1 && ageInDays < 7) return format(date, "EEEE");
-  return format(date, isSameYear(date, now) ? "MMM d" : "MMM d, yyyy");
+  return isSameYear(date, now) ? formatMonthAndDay(date) : formatFullDate(isoDate);
+}
+
+/** Formats a Date as "Jan 5". */
+export function formatMonthAndDay(date) {
+  return format(date, "MMM d");
+}
+
+/** Formats an ISO 8601 date or timestamp as "Jan 5, 2026". */
+export function formatFullDate(isoDate) {
+  return format(parseISO(isoDate), "MMM d, yyyy");
 }
 
 /** Formats an ISO 8601 timestamp as a local time of day, such as "9:05 AM". */

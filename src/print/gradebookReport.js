@@ -1,10 +1,8 @@
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
-
 import { filterByStatus, summarizeGradebook } from "@/domain/grading/gradebook";
 import { isBlankAnswer } from "@/domain/grading/scoring";
 import { t } from "@/i18n";
 import { formatAdultHelp, formatAttemptResult, formatPercent } from "@/i18n/attemptText";
+import { formatFullDate } from "@/i18n/dates";
 
 import { html } from "./html";
 import { REPORT_STYLES } from "./reportStyles";
@@ -24,11 +22,9 @@ const WORKSHEET_HEADINGS = [
   "gradebook.latestScore",
 ];
 
-const formatDate = (timestamp) => format(parseISO(timestamp), "MMM d, yyyy");
-
 function formatPeriod(attempts) {
   const [first, last] = [attempts.at(-1), attempts[0]].map(({ submittedAt }) =>
-    formatDate(submittedAt),
+    formatFullDate(submittedAt),
   );
   return t(first === last ? "grading.report.day" : "grading.report.period", { first, last });
 }
@@ -42,7 +38,7 @@ function renderHeader(learner, attempts, printedAt) {
     </div>
     <div class="note">
       <p>${period}</p>
-      <p>${t("grading.report.printedOn", { date: formatDate(printedAt) })}</p>
+      <p>${t("grading.report.printedOn", { date: formatFullDate(printedAt) })}</p>
     </div>
   </header>`;
 }
@@ -78,7 +74,7 @@ function renderRow(cells, attempt) {
 }
 
 function renderWorksheet({ title, attemptCount, shownAttempt }) {
-  const cells = [title, attemptCount, formatDate(shownAttempt.submittedAt)];
+  const cells = [title, attemptCount, formatFullDate(shownAttempt.submittedAt)];
   return html`<tbody>
     ${renderRow(cells, shownAttempt)}
   </tbody>`;
@@ -96,7 +92,7 @@ function renderComment(answer) {
 
 function renderAttempt(attempt, commentedAnswers) {
   const { id, title, number, submittedAt, adultHelp } = attempt;
-  const cells = [title, number, formatDate(submittedAt), formatAdultHelp(adultHelp)];
+  const cells = [title, number, formatFullDate(submittedAt), formatAdultHelp(adultHelp)];
   const comments = commentedAnswers.filter(({ attemptId }) => attemptId === id).map(renderComment);
   return html`<tbody>
     ${renderRow(cells, attempt)}${comments}

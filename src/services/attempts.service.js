@@ -2,7 +2,7 @@ import * as attemptsRepository from "@/db/attempts.repository";
 import { findWorksheet } from "@/db/worksheets.repository";
 import { isBlankAnswer } from "@/domain/grading/scoring";
 
-/** An attempt with nothing typed has nothing to keep, so it gives way to the current worksheet. */
+/** Deletes an attempt with only blank answers, so that the next one copies the current worksheet. */
 async function resumeAttempt(transaction, attemptId) {
   const attempt = await attemptsRepository.findAttempt(transaction, attemptId);
   if (!attempt.answers.every(isBlankAnswer)) return attempt;

@@ -1,6 +1,6 @@
 import * as boardRepository from "@/db/boards.repository";
 import { listBoardNames } from "@/db/layouts.repository";
-import { collapseWhitespace, listPhotoPaths, normalizeGrid } from "@/domain/boards/grid";
+import { normalizeLabel, listPhotoPaths, normalizeGrid } from "@/domain/boards/grid";
 import { createUniqueName } from "@/domain/learnerNames";
 
 import { createBoardPrinting } from "./boards/boardPrinting";
@@ -32,7 +32,7 @@ export function createBoardService(shared) {
 
   async function insertBoard(transaction, learnerId, board) {
     const takenNames = (await listBoardNames(transaction, learnerId)).map(({ name }) => name);
-    const name = createUniqueName(collapseWhitespace(board.name), takenNames);
+    const name = createUniqueName(normalizeLabel(board.name), takenNames);
     const storedBoard = { ...normalizeGrid(board), name };
     await boardRepository.insertBoard(transaction, {
       ...storedBoard,

@@ -6,16 +6,14 @@ import {
   findDraftProblem,
   toDraftSteps,
 } from "@/domain/lessons/customLesson";
-import { formatLocalDate } from "@/domain/lessons/lesson";
+import { formatLocalDate } from "@/domain/localDate";
 import { t } from "@/i18n";
-import { createAppError } from "@/utils/appError";
+
+import { createProblemError } from "./lessons/problemError";
 
 function toLessonFields(draft) {
   const problem = findDraftProblem(draft);
-  if (problem) {
-    const message = `Lesson draft is invalid: ${problem.reason}`;
-    throw createAppError(`lessons.problems.${problem.reason}`, message, { values: problem });
-  }
+  if (problem) throw createProblemError(problem);
   const steps = expandSteps(draft.steps, (phrase) => t("lessons.spellPrompt", { phrase }));
   return { title: draft.title.trim(), tier: draft.tier, steps };
 }

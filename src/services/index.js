@@ -1,9 +1,9 @@
 import { createDatabase } from "@/db/database";
 
 import { createAttemptService } from "./attempts.service";
+import { createBoardService } from "./boards.service";
 import { createCustomLessonService } from "./customLessons.service";
 import { createGradingService } from "./grading.service";
-import { createBoardService } from "./boards.service";
 import { createInterruptedEditService } from "./interruptedEdits.service";
 import { createLearnerService } from "./learners.service";
 import { createLessonService } from "./lessons.service";
@@ -42,8 +42,8 @@ export function createServices(adapters) {
 
   return {
     ...shared,
-    boards: createBoardService(shared),
     attempts: createAttemptService(shared),
+    boards: createBoardService(shared),
     customLessons: createCustomLessonService(shared),
     grading: createGradingService(shared),
     learners: createLearnerService(shared),

@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process";
 
 import { subDays } from "date-fns/subDays";
 
-import { formatLocalDate } from "@/domain/lessons/lesson";
+import { formatLocalDate } from "@/domain/localDate";
 
 import { buildFeedLessons } from "../../test/fakes/feedClient";
 import { addLearner, createTestDevice } from "../../test/support/device";

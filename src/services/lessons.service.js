@@ -1,6 +1,7 @@
 import * as progressRepository from "@/db/lessonProgress.repository";
 import * as lessonRepository from "@/db/lessons.repository";
-import { countAnswers, formatLocalDate } from "@/domain/lessons/lesson";
+import { countAnswers } from "@/domain/lessons/lesson";
+import { formatLocalDate } from "@/domain/localDate";
 
 export function createLessonService({ adapters, database }) {
   const { createId } = adapters.system;

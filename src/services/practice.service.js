@@ -2,14 +2,12 @@ import * as practiceRepository from "@/db/practice.repository";
 import { findPromptSetProblems } from "@/domain/practice/promptSet";
 import { pickRoundItems, ROUND_LENGTH } from "@/domain/practice/round";
 import WORDS_BY_TIER from "@/domain/practice/words.json";
-import { createAppError } from "@/utils/appError";
+
+import { createProblemError } from "./lessons/problemError";
 
 function toPromptSetFields({ name, items }) {
   const problem = Object.values(findPromptSetProblems({ name, items })).find(Boolean);
-  if (problem) {
-    const message = `Prompt set is invalid: ${problem.reason}`;
-    throw createAppError(`lessons.problems.${problem.reason}`, message, { values: problem });
-  }
+  if (problem) throw createProblemError(problem);
   return { name: name.trim(), items };
 }
 

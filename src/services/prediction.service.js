@@ -1,3 +1,4 @@
+import { listPromptSets } from "@/db/practice.repository";
 import * as predictionRepository from "@/db/prediction.repository";
 import { countAddedWordPairs, countPromptPairs } from "@/domain/prediction/learnedModel";
 import { createPredictor } from "@/domain/prediction/predictor";
@@ -22,12 +23,12 @@ export function createPredictionService({ adapters, database }) {
      * The first call reads the built-in table.
      */
     async loadPredictor(learnerId) {
-      const [builtInTable, spokenPairs, promptItems] = await Promise.all([
+      const [builtInTable, spokenPairs, promptSets] = await Promise.all([
         loadTable(),
         predictionRepository.listWordPairs(database, learnerId),
-        predictionRepository.listPromptItems(database, learnerId),
+        listPromptSets(database, learnerId),
       ]);
-      const promptPairs = countPromptPairs(promptItems);
+      const promptPairs = countPromptPairs(promptSets.flatMap(({ items }) => items));
       return createPredictor(builtInTable, [...spokenPairs, ...promptPairs]);
     },
 

@@ -1,8 +1,7 @@
 import * as pronunciationRepository from "@/db/pronunciations.repository";
 import { findPronunciationProblem, PRONUNCIATION_LIMITS } from "@/domain/speech/pronunciations";
+import { collapseWhitespace } from "@/domain/text";
 import { createAppError } from "@/utils/appError";
-
-const collapseSpaces = (text) => text.replace(/\s+/g, " ").trim();
 
 export function createPronunciationService({ adapters, database }) {
   return {
@@ -19,8 +18,8 @@ export function createPronunciationService({ adapters, database }) {
       const entry = {
         id,
         learnerId,
-        word: collapseSpaces(word),
-        spokenAs: collapseSpaces(spokenAs),
+        word: collapseWhitespace(word),
+        spokenAs: collapseWhitespace(spokenAs),
       };
       return database.transaction(async (transaction) => {
         await pronunciationRepository.deletePronunciation(transaction, learnerId, id);

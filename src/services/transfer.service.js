@@ -13,8 +13,8 @@ export function createTransferService(shared) {
     ...createLearnerImporter(shared),
 
     /**
-     * Deletes the learner's rows, then their remains in files. It rejects only if nothing changed.
-     * @returns {Promise<{ eraseError: ?Error }>} `eraseError` is set if some remains may be left.
+     * Deletes the learner's rows, then their residual data in files. Rejects only if nothing changed.
+     * @returns {Promise<{ eraseError: ?Error }>} `eraseError` is set if residual data may be left.
      */
     async deleteLearner(learnerId) {
       await deleteLearnerRecords(database, learnerId);

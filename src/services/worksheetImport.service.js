@@ -1,3 +1,4 @@
+import { BYTES_PER_MEGABYTE } from "@/domain/bytes";
 import { parseWorksheetText } from "@/domain/worksheetParser";
 import { appendDraft, createDraft } from "@/domain/worksheets/draft";
 import { findLimitProblems, MAX_TITLE_LENGTH } from "@/domain/worksheets/draftRules";
@@ -13,7 +14,6 @@ import {
   recognizeJpeg,
 } from "./worksheets/readPdf";
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const TEXT_FILE = { mimeTypes: ["text/*"], limitMb: 1, tooLargeCode: "textTooLarge" };
 const PDF_FILE = { mimeTypes: ["application/pdf"], limitMb: 25, tooLargeCode: "pdfTooLarge" };
 // "text/*" also offers rich text and web pages, and some providers ignore the filter.
@@ -72,21 +72,16 @@ function listPdfNotices({ pageCount, isRecognized, hasPictures }) {
  * `onProgress` is first called when the picker has closed.
  */
 export function createWorksheetImportService(services) {
-  const { adapters, interruptedEdits, photos, systemSheets } = services;
-  const { documents, files } = adapters;
+  const { adapters, interruptedEdits, photos, temporaryFiles } = services;
+  const { files } = adapters;
 
-  async function importDocument(fileType, readDocument, onProgress) {
-    const { mimeTypes } = fileType;
-    const document = await systemSheets.present(() => documents.pickDocument({ mimeTypes }));
-    if (!document) return null;
-    try {
+  function importDocument(fileType, readDocument, onProgress) {
+    return temporaryFiles.readPickedDocument(fileType.mimeTypes, (document) => {
       if (document.sizeBytes === 0) throw createImportError("emptyFile");
       checkSize(document.sizeBytes, fileType);
       onProgress?.({});
-      return await readDocument(document);
-    } finally {
-      await files.remove(document.uri);
-    }
+      return readDocument(document);
+    });
   }
 
   async function recognizePhoto(photo, onProgress) {

@@ -1,6 +1,6 @@
 import * as worksheetRepository from "@/db/worksheets.repository";
+import { collapseWhitespace } from "@/domain/text";
 import { findDraftProblems, isFilledQuestion } from "@/domain/worksheets/draftRules";
-import { collapseWhitespace } from "@/domain/worksheets/textLines";
 import { createAppError } from "@/utils/appError";
 
 import { createProblemError } from "./worksheets/problemError";

@@ -1,4 +1,4 @@
-const YIELD_INTERVAL_MS = 16;
+export const YIELD_INTERVAL_MS = 16;
 
 /**
  * Returns a function for a long loop to await. Once in each frame's time it waits for a timer,

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 
-import { formatLocalDate } from "@/domain/lessons/lesson";
+import { formatLocalDate } from "@/domain/localDate";
 
 import { buildFeedLessons } from "../fakes/feedClient";
 import { advanceTime, pressControl, startAsLearner } from "../support";

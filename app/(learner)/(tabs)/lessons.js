@@ -7,6 +7,7 @@ import { NoLessons } from "@/components/lessons/NoLessons";
 import { CardGrid } from "@/components/ui/CardGrid";
 import { QueryResult } from "@/components/ui/QueryResult";
 import { Screen } from "@/components/ui/Screen";
+import { groupByField } from "@/domain/collections";
 import { useLearner, useServices } from "@/hooks/useApp";
 import { useLessonSync } from "@/hooks/useLessonSync";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
@@ -15,14 +16,10 @@ import { formatRelativeDay } from "@/i18n/dates";
 
 /** Groups `lessons`, which are sorted by date, into one section for each date. */
 function groupByDate(lessons) {
-  const sections = [];
-  for (const lesson of lessons) {
-    if (sections.at(-1)?.date !== lesson.date) {
-      sections.push({ date: lesson.date, title: formatRelativeDay(lesson.date), items: [] });
-    }
-    sections.at(-1).items.push(lesson);
-  }
-  return sections;
+  return [...groupByField(lessons, "date")].map(([date, items]) => ({
+    title: formatRelativeDay(date),
+    items,
+  }));
 }
 
 export default function LessonsScreen() {

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
-import { MAX_BOARD_NAME_LENGTH, collapseWhitespace } from "@/domain/boards/grid";
+import { MAX_BOARD_NAME_LENGTH, normalizeLabel } from "@/domain/boards/grid";
 import { useAction } from "@/hooks/useAction";
 import { t } from "@/i18n";
 import { getErrorText } from "@/i18n/errorText";
@@ -15,7 +15,7 @@ export function BoardNameSheet({ initialName, confirmLabel, onSubmit, onClose })
 
   const [submitName, isSubmitting] = useAction(
     async () => {
-      const normalizedName = collapseWhitespace(name);
+      const normalizedName = normalizeLabel(name);
       if (normalizedName === "") return setErrorText(t("boards.name.missing"));
       await onSubmit(normalizedName);
       onClose();

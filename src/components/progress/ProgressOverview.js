@@ -2,6 +2,7 @@ import { getSupportLabel } from "@/components/lessons/SupportControl";
 import { StatCard } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
 import { t } from "@/i18n";
+import { formatCount } from "@/i18n/numbers";
 
 import { WeeklyChart } from "./WeeklyChart";
 
@@ -29,7 +30,7 @@ export function ProgressOverview({ overview }) {
           <StatCard
             key={name}
             {...appearance}
-            value={overview[name].toLocaleString("en-US")}
+            value={formatCount(overview[name])}
             label={t(`lessons.progress.${name}`)}
           />
         ))}

@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -6,6 +5,7 @@ import { SectionCard } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
 import { useColors } from "@/hooks/useTheme";
 import { t } from "@/i18n";
+import { formatMonthAndDay } from "@/i18n/dates";
 
 // More help is drawn with less fill, so that the parts differ without relying on hue.
 const FILL_ALPHAS = { solid: "FF", half: "66", outline: "00" };
@@ -18,7 +18,7 @@ const sumCounts = (week, parts) => parts.reduce((sum, { key }) => sum + week.cou
 
 function WeekRow({ week, parts, maxTotal, color }) {
   const total = sumCounts(week, parts);
-  const date = format(week.start, "MMM d");
+  const date = formatMonthAndDay(week.start);
   const counts = parts.map(({ key, label }) => `${label}: ${week.counts[key]}`).join(", ");
   return (
     <Row accessible role="img" aria-label={t("lessons.progress.week", { date, counts })}>

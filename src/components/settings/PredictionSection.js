@@ -9,6 +9,7 @@ import { useAction } from "@/hooks/useAction";
 import { useLearner, useServices, useToast } from "@/hooks/useApp";
 import { useQuery } from "@/hooks/useQuery";
 import { t } from "@/i18n";
+import { formatCount } from "@/i18n/numbers";
 
 import { SwitchSetting } from "./SettingControls";
 
@@ -34,7 +35,7 @@ function LearnedWordsCard() {
       <QueryResult query={wordCountQuery}>
         {(count) => (
           <SettingRow
-            title={t("prediction.learned.count", { count, number: count.toLocaleString("en-US") })}
+            title={t("prediction.learned.count", { count, number: formatCount(count) })}
             description={t("prediction.learned.privacy", { name })}
           >
             <Button

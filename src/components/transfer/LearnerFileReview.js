@@ -1,5 +1,3 @@
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import { StyleSheet } from "react-native";
 
 import { Avatar } from "@/components/learners/Avatar";
@@ -9,6 +7,8 @@ import { Card, SectionCard } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
 import { IconSquare } from "@/components/ui/Icon";
 import { t } from "@/i18n";
+import { formatFullDate } from "@/i18n/dates";
+import { formatCount } from "@/i18n/numbers";
 
 function listContents({ records, photosByPath }) {
   const describe = (id, icon, accent, count) => ({ id, icon, accent, count });
@@ -30,7 +30,7 @@ function ContentCount({ id, icon, accent, count }) {
     <Row accessible style={styles.count}>
       <IconSquare icon={icon} accent={accent} size={32} />
       <AppText style={styles.label}>
-        <AppText variant="strong">{`${count.toLocaleString("en-US")} `}</AppText>
+        <AppText variant="strong">{`${formatCount(count)} `}</AppText>
         {label}
       </AppText>
     </Row>
@@ -42,7 +42,7 @@ export function LearnerFileReview({ learnerFile }) {
   const { records, availableName, exportedAt, fileName } = learnerFile;
   const [learner] = records.learners;
   const tier = t("common.tier", { tier: learner.tier });
-  const date = format(parseISO(exportedAt), "PP");
+  const date = formatFullDate(exportedAt);
   return (
     <>
       <Card>

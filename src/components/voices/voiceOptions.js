@@ -1,7 +1,6 @@
+import { BYTES_PER_MEGABYTE } from "@/domain/bytes";
 import { formatPremiumVoiceId } from "@/domain/speech/voiceIds";
 import { t } from "@/i18n";
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /**
  * A voice as Settings shows it. `voiceId` is the value stored on the learner.

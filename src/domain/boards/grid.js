@@ -76,7 +76,7 @@ export function resizeGrid(grid, { rows, cols }) {
 }
 
 /** Replaces each run of whitespace or control characters in `text` with one space, and trims it. */
-export function collapseWhitespace(text) {
+export function normalizeLabel(text) {
   return text.replace(/[\s\p{Cc}]+/gu, " ").trim();
 }
 
@@ -85,8 +85,8 @@ export function normalizeGrid(grid) {
   return grid.cells.reduce(
     (result, cell) =>
       updateCell(result, cell, {
-        label: collapseWhitespace(cell.label),
-        speakText: collapseWhitespace(cell.speakText ?? "") || null,
+        label: normalizeLabel(cell.label),
+        speakText: normalizeLabel(cell.speakText ?? "") || null,
       }),
     grid,
   );

@@ -4,7 +4,7 @@ import {
   MAX_GRID_SIZE,
   MAX_LABEL_LENGTH,
   MAX_SPEAK_TEXT_LENGTH,
-  collapseWhitespace,
+  normalizeLabel,
   createCell,
   findCell,
   isSamePosition,
@@ -14,7 +14,7 @@ import {
 } from "./grid";
 
 function joinTexts(cells, field) {
-  return collapseWhitespace(cells.map((cell) => cell[field] ?? "").join(" "));
+  return normalizeLabel(cells.map((cell) => cell[field] ?? "").join(" "));
 }
 
 /**
@@ -35,7 +35,7 @@ export function mergeCells(grid, target, source) {
 
 /** Returns the words of `label` or, if it is one word, its characters. */
 export function splitLabel(label) {
-  const words = collapseWhitespace(label).split(" ");
+  const words = normalizeLabel(label).split(" ");
   return words.length > 1 ? words : [...splitGraphemes(words[0])];
 }
 

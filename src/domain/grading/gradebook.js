@@ -1,3 +1,4 @@
+import { groupByField } from "../collections";
 import { getAttemptStatus } from "./scoring";
 
 export function filterByStatus(attempts, ...statuses) {
@@ -8,15 +9,6 @@ function calculateAveragePercent(markedAttempts) {
   if (markedAttempts.length === 0) return null;
   const total = markedAttempts.reduce((sum, { scorePct }) => sum + scorePct, 0);
   return Math.round(total / markedAttempts.length);
-}
-
-function groupByHistory(attempts) {
-  const attemptsByHistoryId = new Map();
-  for (const attempt of attempts) {
-    if (!attemptsByHistoryId.has(attempt.historyId)) attemptsByHistoryId.set(attempt.historyId, []);
-    attemptsByHistoryId.get(attempt.historyId).push(attempt);
-  }
-  return [...attemptsByHistoryId.values()];
 }
 
 function summarizeHistory(attempts) {
@@ -41,7 +33,7 @@ function summarizeHistory(attempts) {
  */
 export function summarizeGradebook(attempts) {
   const markedAttempts = filterByStatus(attempts, "marked").reverse();
-  const rows = groupByHistory(attempts).map(summarizeHistory);
+  const rows = [...groupByField(attempts, "historyId").values()].map(summarizeHistory);
   const rowsByAttempt = new Map(rows.map((row) => [row.shownAttempt, row]));
   return {
     rows: attempts.flatMap((attempt) => rowsByAttempt.get(attempt) ?? []),

@@ -1,14 +1,9 @@
-import { format } from "date-fns/format";
 import { subDays } from "date-fns/subDays";
 
+import { formatLocalDate } from "../localDate";
 import { joinSegments, splitMarkedText } from "./markedText";
 
 const RETENTION_DAYS = 30;
-
-/** Returns the local calendar date of `date` as YYYY-MM-DD. */
-export function formatLocalDate(date) {
-  return format(date, "yyyy-MM-dd");
-}
 
 /** Returns the earliest date, as YYYY-MM-DD, whose unstarted feed lessons are kept. */
 export function getRetentionCutoff(now) {

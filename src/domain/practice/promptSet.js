@@ -1,4 +1,5 @@
 import { findSpellingProblem, findTitleProblem } from "../lessons/customLesson";
+import { collapseWhitespace } from "../text";
 
 export const MAX_ITEM_COUNT = 50;
 
@@ -11,7 +12,7 @@ const SURROUNDING_QUOTES = /^["“]|["”]$/g;
 
 function cleanItem(text) {
   const item = text.trim().replace(SURROUNDING_QUOTES, "").replace(LIST_MARKER, "");
-  return item.normalize("NFC").replace(/\s+/g, " ").trim();
+  return collapseWhitespace(item.normalize("NFC"));
 }
 
 /** Returns the distinct items of a list that was typed or pasted as lines or with commas. */

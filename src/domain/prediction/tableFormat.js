@@ -1,3 +1,5 @@
+import { concatenateBytes } from "../bytes";
+
 /*
  * The table is a back-off n-gram model. Its sections are little-endian arrays, ordered by element
  * size so that each is aligned and can be read as a view, with no parsing.
@@ -41,14 +43,7 @@ export function decodeCost(cost) {
 export function encodeSections(sections) {
   const arrays = SECTIONS.map(([name, ArrayType]) => ArrayType.from(sections[name]));
   const header = Uint32Array.from(arrays, (array) => array.length);
-  const parts = [header, ...arrays].map((array) => new Uint8Array(array.buffer));
-  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-  let byteOffset = 0;
-  for (const part of parts) {
-    bytes.set(part, byteOffset);
-    byteOffset += part.length;
-  }
-  return bytes;
+  return concatenateBytes([header, ...arrays].map((array) => new Uint8Array(array.buffer)));
 }
 
 /**

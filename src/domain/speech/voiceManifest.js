@@ -1,7 +1,9 @@
 import { z } from "zod";
 
+import { BYTES_PER_MEGABYTE } from "../bytes";
+
 export const VOICE_FORMAT_VERSION = 1;
-export const MAX_VOICE_FILE_BYTES = 50 * 1024 * 1024;
+export const MAX_VOICE_FILE_BYTES = 50 * BYTES_PER_MEGABYTE;
 
 /** A voice id is also a directory name and a URL segment. */
 export const voiceIdSchema = z.string().regex(/^[a-z0-9][a-z0-9_-]{0,63}$/);

@@ -1,9 +1,9 @@
+import { collapseWhitespace } from "../text";
 import { cleanAnswer, readLabeledAnswer, splitLabeledAnswer } from "./inlineAnswers";
 import { splitInlineLists } from "./inlineLists";
 import { classifyLine } from "./lineMarkers";
 import { markLines } from "./numbering";
 import { groupQuestionBlocks } from "./questionBlocks";
-import { collapseWhitespace } from "./textLines";
 import { joinWrappedLines } from "./wrappedLines";
 
 const KEY_HEADING =

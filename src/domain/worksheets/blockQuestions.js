@@ -1,3 +1,4 @@
+import { collapseWhitespace } from "../text";
 import {
   cleanAnswer,
   isShortAnswer,
@@ -6,7 +7,6 @@ import {
   splitLabeledAnswer,
 } from "./inlineAnswers";
 import { asksForAnswer, isTabular, startsLowercase } from "./phrases";
-import { collapseWhitespace } from "./textLines";
 
 const MAX_REPEATED_STEM_LENGTH = 500;
 const CORRECT_CHOICE_MARK = /^[*✓✔] ?| ?(?:[*✓✔]|\(correct(?: answer)?\))$/gi;
@@ -23,7 +23,7 @@ function joinPromptLines(texts) {
     .join("");
 }
 
-function tidyPrompt(prompt) {
+function normalizePrompt(prompt) {
   const withoutAnswerBlank = prompt.replace(/(?<=[?=]|\p{L}\.)(?:\s{0,3}_{2,4}){1,5}$/u, "");
   return withoutAnswerBlank.split("\n").map(collapseWhitespace).filter(Boolean).join("\n");
 }
@@ -96,6 +96,6 @@ export function moveBareAnswerLines(blocks) {
  */
 export function readBlockQuestions(block, options) {
   return readBlock(block, options)
-    .map((question) => ({ ...question, prompt: tidyPrompt(question.prompt) }))
+    .map((question) => ({ ...question, prompt: normalizePrompt(question.prompt) }))
     .filter(({ prompt, expected }) => prompt !== "" || expected !== null);
 }

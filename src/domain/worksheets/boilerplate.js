@@ -1,6 +1,6 @@
+import { collapseWhitespace } from "../text";
 import { classifyLine } from "./lineMarkers";
 import { asksForAnswer } from "./phrases";
-import { collapseWhitespace } from "./textLines";
 
 const FIELD_NAME =
   "(?:(?:student|first|last|full|your|my|today)(?:['’]s)? )?(?:name|date|class|period|teacher|score|grade|student)";

@@ -1,7 +1,7 @@
 export const MAX_QUESTION_COUNT = 200;
 export const MAX_TITLE_LENGTH = 100;
-export const MAX_PASSAGE_LENGTH = 100_000;
-export const MAX_QUESTION_TEXT_LENGTH = 10_000;
+const MAX_PASSAGE_LENGTH = 100_000;
+const MAX_QUESTION_TEXT_LENGTH = 10_000;
 
 /** A question with neither a prompt nor an answer is an unused row, and is not saved. */
 export function isFilledQuestion({ prompt, expected }) {

@@ -1,6 +1,6 @@
+import { collapseWhitespace } from "../text";
 import { ANSWER_LABEL } from "./lineMarkers";
 import { countWords, startsLikePrompt } from "./phrases";
-import { collapseWhitespace } from "./textLines";
 
 const MAX_SHORT_ANSWER_WORD_COUNT = 5;
 const LABELED_ANSWER = new RegExp(

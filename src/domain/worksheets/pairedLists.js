@@ -7,7 +7,7 @@ const DASHED_PAIR = /^(.{0,200}\p{L}) [-–—=] (.{1,80})$/u;
  * A matching exercise prints one lettered choice beside each question, but the choices belong to
  * all of them. Moves the choices above the first question, where they become part of the passage.
  */
-export function liftMatchingChoices(lines) {
+export function moveMatchingChoices(lines) {
   const getChoice = (line) => line.kind === "question" && MATCHING_CHOICE.exec(line.body)?.[1];
   const choices = lines.map(getChoice).filter(Boolean);
   if (new Set(choices.map((choice) => choice.slice(0, 2))).size < 2) return lines;

@@ -1,9 +1,9 @@
 import Papa from "papaparse";
 
+import { collapseWhitespace } from "../text";
 import { cleanAnswer } from "./inlineAnswers";
 import { classifyLine } from "./lineMarkers";
 import { asksForAnswer } from "./phrases";
-import { collapseWhitespace } from "./textLines";
 
 const DELIMITERS = ["\t", "|", ";", ","];
 const PROMPT_HEADER = /^(?:questions?(?: text)?|prompts?|problems?|clues?|q)$/i;

@@ -1,10 +1,10 @@
+import { IRREGULAR_WHITESPACE } from "../text";
+
 /** A fill-in blank, whatever its length in the source. */
 export const BLANK = "____";
 /** A horizontal gap wider than a word space. */
 export const WIDE_GAP = "   ";
 export const PAGE_BREAK = "\f";
-// Any whitespace but a single space, which is most of it and needs no replacement.
-const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 
 /**
  * @typedef {object} Line
@@ -50,9 +50,4 @@ export function splitLines(pageText) {
   return texts
     .map((text, index) => ({ text, followsEmptyLine: texts[index - 1] === "" }))
     .filter((line) => line.text !== "");
-}
-
-/** Returns `text` with each run of whitespace as one space. */
-export function collapseWhitespace(text) {
-  return text.replace(IRREGULAR_WHITESPACE, " ").trim();
 }

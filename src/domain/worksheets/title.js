@@ -1,8 +1,8 @@
+import { collapseWhitespace } from "../text";
 import { getHeaderKey } from "./boilerplate";
 import { MAX_TITLE_LENGTH } from "./draftRules";
 import { splitInlineAnswer } from "./inlineAnswers";
 import { asksForAnswer, countWords, startsLowercase, startsWithInstruction } from "./phrases";
-import { collapseWhitespace } from "./textLines";
 
 const MAX_TITLE_INDEX = 5;
 const MAX_SHORT_TITLE_WORD_COUNT = 6;

@@ -1,7 +1,8 @@
+import { BYTES_PER_MEGABYTE } from "@/domain/bytes";
+import { formatCount } from "@/i18n/numbers";
 import { createAppError } from "@/utils/appError";
 import { createYielder } from "@/utils/createYielder";
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const SYSTEM_FILE_PATTERN = /(^|\/)(__MACOSX\/|\._|(\.DS_Store|Thumbs\.db|desktop\.ini)$)/;
 const UNSAFE_PATH_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
@@ -9,8 +10,8 @@ export const ARCHIVE_LIMITS = { maxEntryCount: 10_000, maxInflatedBytes: 100 * B
 
 /** The `translationKey` of each error that `readZipEntries` throws. */
 export const ARCHIVE_ERROR_KEYS = {
-  unreadable: "boards.archive.unreadable",
-  tooLarge: "boards.archive.tooLarge",
+  unreadable: "common.archive.unreadable",
+  tooLarge: "common.archive.tooLarge",
 };
 
 /** Creates the error for a file that is corrupt or has an unexpected format. */
@@ -18,14 +19,17 @@ export function createUnreadableError(message, cause) {
   return createAppError(ARCHIVE_ERROR_KEYS.unreadable, message, { cause });
 }
 
+/** Returns the values with which user text names `limits`. */
+export function describeLimits({ maxInflatedBytes, maxEntryCount }) {
+  return {
+    megabytes: Math.round(maxInflatedBytes / BYTES_PER_MEGABYTE),
+    fileCount: formatCount(maxEntryCount),
+  };
+}
+
 /** Creates the error for a file that exceeds `limits`. */
 export function createTooLargeError(message, limits = ARCHIVE_LIMITS) {
-  return createAppError(ARCHIVE_ERROR_KEYS.tooLarge, message, {
-    values: {
-      megabytes: Math.round(limits.maxInflatedBytes / BYTES_PER_MEGABYTE),
-      fileCount: limits.maxEntryCount.toLocaleString("en-US"),
-    },
-  });
+  return createAppError(ARCHIVE_ERROR_KEYS.tooLarge, message, { values: describeLimits(limits) });
 }
 
 async function loadZip(zipBytes) {

@@ -1,14 +1,5 @@
-const YIELD_INTERVAL_MS = 16;
-
-function concatenateChunks(chunks) {
-  const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
+import { concatenateBytes } from "@/domain/bytes";
+import { YIELD_INTERVAL_MS } from "@/utils/createYielder";
 
 /**
  * Builds a zip archive. JPEG files are stored as they are, and other files are deflated.
@@ -45,5 +36,5 @@ export async function writeZipEntries(contentsByPath, { onProgress } = {}) {
     setTimeout(resumeStream, 0);
   });
   await new Promise((resolve, reject) => stream.on("end", resolve).on("error", reject).resume());
-  return concatenateChunks(chunks);
+  return concatenateBytes(chunks);
 }

@@ -97,7 +97,7 @@ describe("import", () => {
 
   test("rejects a file over 100 MB", async () => {
     await expect(arrangeDevice().pickFile(Buffer.alloc(1), 101 * 1024 ** 2)).rejects.toMatchObject({
-      translationKey: "boards.archive.tooLarge",
+      translationKey: "common.archive.tooLarge",
     });
   });
 

@@ -16,8 +16,8 @@ const IMAGE_ERROR_NAMES = ["EncodingError", "SecurityError"];
 // Required on use, because Node scripts that create the services cannot load an asset.
 const loadImagePage = () => require("../../../assets/generated/image-page.html");
 
-export function createObfImport({ adapters, photos, systemSheets, webViews }, createBoard) {
-  const { documents, files } = adapters;
+export function createObfImport({ adapters, photos, temporaryFiles, webViews }, createBoard) {
+  const { files } = adapters;
 
   /** Converts images in a hidden page, which opens with the first one. */
   function createImageStore() {
@@ -46,18 +46,14 @@ export function createObfImport({ adapters, photos, systemSheets, webViews }, cr
      * Lets the adult choose an .obf or .obz file, and reads it without storing anything.
      * @returns {Promise<object | null>} The result of `readObfPackage`, or null if cancelled.
      */
-    async pickBoardFile() {
+    pickBoardFile() {
       // Neither system knows a MIME type for these extensions.
-      const file = await systemSheets.present(() => documents.pickDocument({ mimeTypes: ["*/*"] }));
-      if (!file) return null;
-      try {
-        if (file.sizeBytes > ARCHIVE_LIMITS.maxInflatedBytes) {
-          throw createTooLargeError(`board file has ${file.sizeBytes} bytes`);
+      return temporaryFiles.readPickedDocument(["*/*"], async ({ uri, sizeBytes }) => {
+        if (sizeBytes > ARCHIVE_LIMITS.maxInflatedBytes) {
+          throw createTooLargeError(`board file has ${sizeBytes} bytes`);
         }
-        return await readObfPackage(await files.readBytes(file.uri));
-      } finally {
-        await files.remove(file.uri);
-      }
+        return readObfPackage(await files.readBytes(uri));
+      });
     },
 
     /**

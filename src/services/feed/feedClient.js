@@ -1,5 +1,6 @@
 import { create as createHttpClient } from "axios";
 
+import { BYTES_PER_MEGABYTE } from "@/domain/bytes";
 import { createAppError } from "@/utils/appError";
 
 import { validateLessonList, validateVoiceList } from "./generated/validators";
@@ -8,7 +9,7 @@ import { validateLessonList, validateVoiceList } from "./generated/validators";
 /** @typedef {import("./generated/types").components["schemas"]["Voice"]} FeedVoice */
 
 const TIMEOUT_MS = 15_000;
-const MAX_BODY_BYTES = 5 * 1024 * 1024;
+const MAX_BODY_BYTES = 5 * BYTES_PER_MEGABYTE;
 
 /**
  * Creates the error with which every failed feed request rejects.

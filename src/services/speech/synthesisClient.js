@@ -1,5 +1,6 @@
 import { fromBase64 } from "@exodus/bytes/base64.js";
 
+import { createSerialQueue } from "@/utils/createSerialQueue";
 import { openBridge } from "@/webview/bridge";
 
 import { withTimeout } from "./timeouts";
@@ -17,7 +18,7 @@ export function createSynthesisClient({ webViews, storage, manifest, onError }) 
   let pageLocation = null;
   let bridge = null;
   let loading = null;
-  let previousRequest = Promise.resolve();
+  const enqueueRequest = createSerialQueue();
   let isClosed = false;
 
   function unloadPage() {
@@ -28,7 +29,7 @@ export function createSynthesisClient({ webViews, storage, manifest, onError }) 
 
   async function openPage() {
     let isLoaded = false;
-    // A page that dies while loading is retried by the next utterance, which bounds the retries.
+    // A page that is terminated while loading is retried by the next utterance, which bounds the retries.
     const onTerminated = () => isLoaded && reloadPage();
     try {
       pageLocation ??= await storage.installEngine();
@@ -80,11 +81,7 @@ export function createSynthesisClient({ webViews, storage, manifest, onError }) 
      * @returns {Promise<Uint8Array | null>} A WAV file, or null if `signal` aborted first.
      */
     synthesizeWav(text, signal) {
-      const request = previousRequest.then(() =>
-        signal.aborted ? null : requestWav(text, signal),
-      );
-      previousRequest = Promise.allSettled([request]);
-      return request;
+      return enqueueRequest(() => (signal.aborted ? null : requestWav(text, signal)));
     },
 
     close() {

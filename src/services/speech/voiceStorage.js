@@ -41,7 +41,7 @@ export function createVoiceStorage(files) {
 
     /**
      * Copies the speech page and Flite out of the app's assets, unless the copies are current.
-     * The page holds the binary's hash and is copied last, so it vouches for both.
+     * The page holds the binary's hash and is copied last, so a current page implies a current binary.
      * @returns {Promise<{ pageUri: string, readAccessUri: string }>}
      */
     async installEngine() {

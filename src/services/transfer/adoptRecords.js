@@ -1,4 +1,5 @@
 import { LEARNER_DATA_TABLES } from "@/db/learnerTables";
+import { groupByField } from "@/domain/collections";
 import { BUILT_IN_LAYOUTS } from "@/domain/layouts";
 
 /**
@@ -29,15 +30,6 @@ export function assignNewIds(records, createId) {
   return result;
 }
 
-function groupRows(rows, column) {
-  const rowsByValue = new Map();
-  for (const row of rows) {
-    if (!rowsByValue.has(row[column])) rowsByValue.set(row[column], []);
-    rowsByValue.get(row[column]).push(row);
-  }
-  return rowsByValue;
-}
-
 function serializeSteps(steps) {
   const sortedSteps = [...steps].sort((first, second) => first.order - second.order);
   return JSON.stringify(sortedSteps, ["kind", "text", "answer", "acceptedAnswers"]);
@@ -50,8 +42,8 @@ function serializeSteps(steps) {
  * @param {object[]} storedSteps The result of `listFeedLessonSteps`.
  */
 export function mergeFeedLessons(records, storedSteps) {
-  const storedStepsByFeedId = groupRows(storedSteps, "feedId");
-  const stepsByLessonId = groupRows(records.lesson_steps, "lessonId");
+  const storedStepsByFeedId = groupByField(storedSteps, "feedId");
+  const stepsByLessonId = groupByField(records.lesson_steps, "lessonId");
   const learnerId = records.learners[0].id;
   const storedIdsByLessonId = new Map();
   const lessons = [];

@@ -1,10 +1,9 @@
-import { format } from "date-fns/format";
-
 import { listColumns, readLearnerRecords } from "@/db/learnerRecords.repository";
+import { formatLocalDate } from "@/domain/localDate";
 import { createAppError } from "@/utils/appError";
 import { createFileName } from "@/utils/fileName";
 
-import { ARCHIVE_LIMITS } from "../archive/zipReader";
+import { ARCHIVE_LIMITS, describeLimits } from "../archive/zipReader";
 import { writeZipEntries } from "../archive/zipWriter";
 import { DOCUMENT_PATH, encodeDocument, listPhotoPaths, replacePhotoPaths } from "./learnerFile";
 import { validateRecords } from "./validateRecords";
@@ -21,12 +20,7 @@ function assertWithinLimits(documentBytes, photoSizes) {
   throw createAppError(
     fitsWithoutPhotos ? TOO_MANY_PHOTOS_KEY : "transfer.errors.tooMuchWork",
     `export of ${entryCount} entries and ${inflatedBytes} bytes exceeds the archive limits`,
-    {
-      values: {
-        megabytes: maxInflatedBytes / 1024 ** 2,
-        fileCount: maxEntryCount.toLocaleString("en-US"),
-      },
-    },
+    { values: describeLimits(ARCHIVE_LIMITS) },
   );
 }
 
@@ -91,7 +85,7 @@ export function createLearnerExporter({ adapters, database, temporaryFiles }) {
       onProgress?.(1);
       if (isCancelled?.()) return null;
 
-      const title = `Letterlark ${format(now, "yyyy-MM-dd")} ${records.learners[0].name}`;
+      const title = `Letterlark ${formatLocalDate(now)} ${records.learners[0].name}`;
       const fileName = createFileName(title, "zip");
       await temporaryFiles.shareBytes(fileName, zipBytes, { mimeType: "application/zip" });
       return { exportedAt, fileName, missingPhotoCount: photoPaths.length - sizesByPath.size };

@@ -46,18 +46,18 @@ async function insertAsNewLearner(transaction, records) {
   return learner;
 }
 
-export function createLearnerImporter({ adapters, database, photos, systemSheets }) {
-  const { documents, files, system } = adapters;
+export function createLearnerImporter({ adapters, database, photos, temporaryFiles }) {
+  const { files, system } = adapters;
 
-  async function consumePickedFile({ uri, sizeBytes }) {
-    try {
-      if (sizeBytes > MAX_ARCHIVE_BYTES) {
-        throw createTooLargeError(`file size ${sizeBytes} exceeds ${MAX_ARCHIVE_BYTES} bytes`);
-      }
-      return await files.readBytes(uri);
-    } finally {
-      await files.remove(uri);
+  async function readLearnerFile({ uri, name, sizeBytes }, onProgress) {
+    if (sizeBytes > MAX_ARCHIVE_BYTES) {
+      throw createTooLargeError(`file size ${sizeBytes} exceeds ${MAX_ARCHIVE_BYTES} bytes`);
     }
+    onProgress?.(0);
+    const entries = await readZipEntries(await files.readBytes(uri), { onProgress });
+    const contents = parseLearnerFile(entries, await recordRepository.listColumns(database));
+    const availableName = await findAvailableName(database, contents.records);
+    return { ...contents, fileName: name, availableName };
   }
 
   return {
@@ -66,17 +66,11 @@ export function createLearnerImporter({ adapters, database, photos, systemSheets
      * @param {{ onProgress?: (fraction: number) => void }} [options]
      * @returns {Promise<LearnerFile | null>} Null if the user cancels.
      */
-    async pickLearnerFile({ onProgress } = {}) {
+    pickLearnerFile({ onProgress } = {}) {
       // Document providers report several MIME types for a zip, so only the content decides.
-      const pickDocument = () => documents.pickDocument({ mimeTypes: ["*/*"] });
-      const pickedFile = await systemSheets.present(pickDocument);
-      if (!pickedFile) return null;
-
-      onProgress?.(0);
-      const entries = await readZipEntries(await consumePickedFile(pickedFile), { onProgress });
-      const contents = parseLearnerFile(entries, await recordRepository.listColumns(database));
-      const availableName = await findAvailableName(database, contents.records);
-      return { ...contents, fileName: pickedFile.name, availableName };
+      return temporaryFiles.readPickedDocument(["*/*"], (document) =>
+        readLearnerFile(document, onProgress),
+      );
     },
 
     /**

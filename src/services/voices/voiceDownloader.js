@@ -1,7 +1,7 @@
+import { BYTES_PER_MEGABYTE } from "@/domain/bytes";
 import { MAX_VOICE_FILE_BYTES, voiceIdSchema } from "@/domain/speech/voiceManifest";
 import { createAppError } from "@/utils/appError";
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const FREE_SPACE_MARGIN_BYTES = 50 * BYTES_PER_MEGABYTE;
 export const IDLE_TIMEOUT_MS = 15_000;
 const DOWNLOAD_DIRECTORY = "voice-downloads";

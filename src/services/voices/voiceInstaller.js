@@ -2,6 +2,7 @@ import { utf8fromString } from "@exodus/bytes/utf8.js";
 
 import { MANIFEST_PATH } from "@/domain/speech/voiceFileLayout";
 import { createAppError } from "@/utils/appError";
+import { createSerialQueue } from "@/utils/createSerialQueue";
 
 import { createVoiceStorage } from "../speech/voiceStorage";
 
@@ -11,14 +12,8 @@ import { createVoiceStorage } from "../speech/voiceStorage";
  */
 export function createVoiceInstaller(files) {
   const storage = createVoiceStorage(files);
-  let previousOperation = Promise.resolve();
-
-  /** The operations share the engine's files, so they run one at a time. */
-  function enqueueOperation(operation) {
-    const result = previousOperation.then(operation);
-    previousOperation = Promise.allSettled([result]);
-    return result;
-  }
+  // The operations share the engine's files, so they run one at a time.
+  const enqueueOperation = createSerialQueue();
 
   async function listInstalledVoices() {
     const premiumIds = await storage.listPremiumIds();

@@ -1,3 +1,4 @@
+import { formatCount } from "@/i18n/numbers";
 import { createAppError } from "@/utils/appError";
 
 /**
@@ -6,6 +7,6 @@ import { createAppError } from "@/utils/appError";
  */
 export function createProblemError({ code, field, index, limit }) {
   return createAppError(`worksheets.problems.${code}`, `worksheet ${field} is invalid: ${code}`, {
-    values: { number: index + 1, limit: limit?.toLocaleString("en-US") },
+    values: { number: index + 1, limit: limit && formatCount(limit) },
   });
 }

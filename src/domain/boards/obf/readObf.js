@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { createCellNotices, fitGrid, truncateText } from "../fitGrid";
-import { MAX_BOARD_NAME_LENGTH, collapseWhitespace, createCell } from "../grid";
+import { MAX_BOARD_NAME_LENGTH, normalizeLabel, createCell } from "../grid";
 
 const MAX_SOURCE_GRID_SIZE = 200;
 
@@ -49,7 +49,7 @@ const boardSchema = z.object({
 function listButtons({ buttons, strings, locale }) {
   const translations = strings?.[locale] ?? strings?.[locale?.split(/[-_]/)[0]] ?? {};
   const readText = (text) =>
-    collapseWhitespace(typeof translations[text] === "string" ? translations[text] : (text ?? ""));
+    normalizeLabel(typeof translations[text] === "string" ? translations[text] : (text ?? ""));
 
   return buttons.map((button) => {
     const vocalization = readText(button.vocalization);
@@ -108,7 +108,7 @@ export function readObf(json) {
   });
   const listKeptWith = (field) => keptButtons.filter((button) => button[field]);
   return {
-    name: truncateText(collapseWhitespace(board.name ?? ""), MAX_BOARD_NAME_LENGTH),
+    name: truncateText(normalizeLabel(board.name ?? ""), MAX_BOARD_NAME_LENGTH),
     grid,
     notices: [
       ...notices,

@@ -1,5 +1,5 @@
 import { createCellNotices, fitGrid } from "../fitGrid";
-import { MAX_GRID_SIZE, collapseWhitespace, createCell, sortCells } from "../grid";
+import { MAX_GRID_SIZE, normalizeLabel, createCell, sortCells } from "../grid";
 
 import { assignPositions } from "./lattice";
 import { splitLetterRuns } from "./letterRuns";
@@ -13,7 +13,7 @@ function listWords({ lines }) {
   const removeRuledLines = (text) => (text === "|" ? text : text.replace(RULED_LINE_PATTERN, ""));
   return lines
     .flatMap((line) => (line.words.length > 0 ? line.words : line))
-    .map(({ text, frame }) => ({ frame, text: removeRuledLines(collapseWhitespace(text)) }))
+    .map(({ text, frame }) => ({ frame, text: removeRuledLines(normalizeLabel(text)) }))
     .filter((word) => word.text !== "");
 }
 
