@@ -23,6 +23,14 @@ export function findNameProblem(name, otherNames) {
   return null;
 }
 
+/** Returns the first of `AVATAR_COLORS` that the fewest of `learners` have. */
+export function getLeastUsedColor(learners) {
+  const counts = AVATAR_COLORS.map(
+    (color) => learners.filter(({ avatarColor }) => avatarColor === color).length,
+  );
+  return AVATAR_COLORS[counts.indexOf(Math.min(...counts))];
+}
+
 /** Returns the first character of `name` as a capital, or "" for an empty name. */
 export function getInitial(name) {
   const [first] = graphemeSegments(name.trim());

@@ -1,17 +1,20 @@
 import { useEffect, useState } from "react";
 
-import { AVATAR_COLORS } from "@/domain/learner";
+import { getLeastUsedColor } from "@/domain/learner";
 
 import { useServices, useToast } from "./useApp";
+import { useQuery } from "./useQuery";
 
-const EMPTY_PROFILE = { name: "", tier: 1, avatarColor: AVATAR_COLORS[0], avatarUri: null };
+const EMPTY_PROFILE = { name: "", tier: 1, avatarUri: null };
 const EDITOR_ID = "new-learner";
 
 /** The unsaved profile of a new learner. It is restored if Android interrupted `addPhoto`. */
 export function useNewProfile() {
-  const { interruptedEdits, photos } = useServices();
+  const { interruptedEdits, learners, photos } = useServices();
   const { showError } = useToast();
-  const [profile, setProfile] = useState(EMPTY_PROFILE);
+  const { data: otherLearners = [] } = useQuery(learners.listLearners);
+  const [fields, setProfile] = useState(EMPTY_PROFILE);
+  const profile = { avatarColor: getLeastUsedColor(otherLearners), ...fields };
 
   useEffect(() => {
     interruptedEdits.takeEdit(EDITOR_ID).then((edit) => {

@@ -36,6 +36,16 @@ test("refuses a second learner with the same name", async () => {
   expect(screen.getByText(/Another learner has this name/)).toBeOnTheScreen();
 });
 
+test("a new learner's default color differs from the other learner's", async () => {
+  const { services, learner } = await startAsAdult({ url: "/add-learner" });
+  await fillField("Name", "Noor");
+
+  await pressControl("Save and open the board");
+
+  const [noor] = await services.learners.listLearners();
+  expect(noor.avatarColor).not.toBe(learner.avatarColor);
+});
+
 test("asks before discarding a typed name", async () => {
   await startApp();
   await passGate("Add learner");
