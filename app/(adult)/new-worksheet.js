@@ -31,6 +31,7 @@ export default function NewWorksheetScreen() {
         initialDraft={imported.draft}
         notices={imported.notices}
         onSave={(draft) => worksheets.createWorksheet(learner.id, draft)}
+        onBack={isPasting ? () => setImported(null) : undefined}
       />
     );
   }

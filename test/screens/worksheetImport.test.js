@@ -149,3 +149,23 @@ test("Undo restores a deleted question and keeps later edits", async () => {
 
   expect(listPrompts()).toEqual(["Who?", "What now?"]);
 });
+
+test("Back returns from the review to the pasted text", async () => {
+  await startNewWorksheet();
+  await pasteText("1. Who gives wool?");
+
+  await pressControl("Go back");
+
+  expect(screen.getByLabelText("Worksheet text")).toHaveDisplayValue("1. Who gives wool?");
+});
+
+test("Back to the pasted text asks before it discards edits to the review", async () => {
+  await startNewWorksheet();
+  await pasteText("1. Who gives wool?");
+  await fillField("Title", "Farm");
+
+  await pressControl("Go back");
+  await pressControl("Keep editing");
+
+  expect(screen.getByDisplayValue("Farm")).toBeOnTheScreen();
+});

@@ -61,11 +61,12 @@ export function BoardEditor({ board: initialBoard, notices = [], sourcePhotoPath
     }
   });
 
+  const subtitleKey = origin === "review" ? "boards.editor.reviewSubtitle" : "boards.builder";
   const header = (
     <ScreenHeader
       icon="keypad"
       title={board.name || t("boards.untitled")}
-      subtitle={t(origin === "review" ? "boards.editor.reviewSubtitle" : "boards.builder")}
+      subtitle={`${learner.name} · ${t(subtitleKey)}`}
     >
       <Button
         isIconOnly={isNarrow}

@@ -8,13 +8,14 @@ import { Screen, ScrollBody } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { TextField } from "@/components/ui/TextField";
 import { useAction } from "@/hooks/useAction";
-import { useServices } from "@/hooks/useApp";
+import { useLearner, useServices } from "@/hooks/useApp";
 import { useScreenSize } from "@/hooks/useScreenSize";
 import { t } from "@/i18n";
 import { getErrorText } from "@/i18n/errorText";
 
 export function PasteForm({ text, onChangeText, onImport, onBack }) {
   const { worksheetImport } = useServices();
+  const { name } = useLearner();
   const { isShort } = useScreenSize();
   const [error, setError] = useState(null);
   const [importText] = useAction(() => onImport(worksheetImport.importPastedText(text)), setError);
@@ -30,7 +31,7 @@ export function PasteForm({ text, onChangeText, onImport, onBack }) {
       icon="clipboard"
       accent="worksheets"
       title={t("worksheets.paste.title")}
-      subtitle={t("worksheets.review.subtitle")}
+      subtitle={t("worksheets.sources.subtitle", { name })}
       onBack={onBack}
     />
   );

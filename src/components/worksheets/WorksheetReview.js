@@ -1,14 +1,18 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Bar } from "@/components/ui/Bar";
 import { Button } from "@/components/ui/Button";
 import { Screen, ScrollBody } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { UnsavedChangesGuard, useLeaveAfterSave } from "@/components/ui/UnsavedChangesGuard";
+import {
+  DiscardDialog,
+  UnsavedChangesGuard,
+  useLeaveAfterSave,
+} from "@/components/ui/UnsavedChangesGuard";
 import { isFilledQuestion } from "@/domain/worksheets/draftRules";
 import { useAction } from "@/hooks/useAction";
-import { useToast } from "@/hooks/useApp";
+import { useLearner, useToast } from "@/hooks/useApp";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useScreenSize } from "@/hooks/useScreenSize";
 import { useStyles } from "@/hooks/useTheme";
@@ -27,14 +31,17 @@ const MIN_TWO_PANE_WIDTH = 960;
  * @param {{ code: string, values?: object }[]} [props.notices]
  * @param {boolean} [props.isStored] The draft is an edit of a stored worksheet.
  * @param {(draft: object) => Promise<*>} props.onSave
+ * @param {Function} [props.onBack] Returns to the source of the draft, instead of closing the screen.
  */
-export function WorksheetReview({ initialDraft, notices = [], isStored, onSave }) {
+export function WorksheetReview({ initialDraft, notices = [], isStored, onSave, onBack }) {
+  const learner = useLearner();
   const styles = useStyles(createStyles);
   const { width, isShort, isWide } = useScreenSize();
   const { showToast } = useToast();
   const goBack = useGoBack("/worksheets");
   const [isLeaving, leaveScreen] = useLeaveAfterSave(goBack);
   const editor = useWorksheetDraft(initialDraft);
+  const [isConfirmingBack, setIsConfirmingBack] = useState(false);
   const listRef = useRef(null);
   const { draft } = editor;
   const questionCount = draft.questions.filter(isFilledQuestion).length;
@@ -52,13 +59,20 @@ export function WorksheetReview({ initialDraft, notices = [], isStored, onSave }
     leaveScreen();
   });
 
+  function requestBack() {
+    if (!onBack) goBack();
+    else if (editor.isEdited) setIsConfirmingBack(true);
+    else onBack();
+  }
+
+  const status = t(`worksheets.review.${isStored ? "editSubtitle" : "subtitle"}`);
   const header = (
     <ScreenHeader
       icon="document-text"
       accent="worksheets"
       title={t(`worksheets.review.${isStored ? "editTitle" : "title"}`)}
-      subtitle={t(`worksheets.review.${isStored ? "editSubtitle" : "subtitle"}`)}
-      onBack={goBack}
+      subtitle={`${learner.name} · ${status}`}
+      onBack={requestBack}
     />
   );
   const footer = (
@@ -99,6 +113,9 @@ export function WorksheetReview({ initialDraft, notices = [], isStored, onSave }
         </View>
       </View>
       <UnsavedChangesGuard hasChanges={(editor.isEdited || hasImportedText) && !isLeaving} />
+      {isConfirmingBack && (
+        <DiscardDialog onConfirm={onBack} onCancel={() => setIsConfirmingBack(false)} />
+      )}
     </Screen>
   );
 }
