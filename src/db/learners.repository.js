@@ -2,8 +2,25 @@ import { DEFAULT_BOARD_SETTINGS } from "@/domain/boardSettings";
 
 import { insertRows, updateRows } from "./rows";
 
+const ITEM_NAME_COLUMNS = {
+  boards: { table: "boards", column: "name" },
+  lessons: { table: "lessons", column: "title" },
+  practice: { table: "prompt_sets", column: "name" },
+  worksheets: { table: "worksheets", column: "title" },
+};
+
 export function listLearners(executor) {
   return executor.getAll("SELECT * FROM learners ORDER BY name COLLATE NOCASE");
+}
+
+export async function listCopyTargets(executor, ownerId, { kind, name }) {
+  const { table, column } = ITEM_NAME_COLUMNS[kind];
+  const rows = await executor.getAll(
+    `SELECT *, EXISTS (SELECT 1 FROM ${table} WHERE learnerId = learners.id AND ${column} = ?) AS hasItem
+     FROM learners WHERE id <> ? ORDER BY name COLLATE NOCASE`,
+    [name, ownerId],
+  );
+  return rows.map((row) => ({ ...row, hasItem: Boolean(row.hasItem) }));
 }
 
 export function findLearner(executor, learnerId) {

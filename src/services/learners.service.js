@@ -29,7 +29,15 @@ export function createLearnerService({ adapters, database }) {
   return {
     loadLayout,
     listLearners: () => learnerRepository.listLearners(database),
+    findLearner: (learnerId) => learnerRepository.findLearner(database, learnerId),
     listBoardNames: (learnerId) => layoutRepository.listBoardNames(database, learnerId),
+
+    /**
+     * Returns the learners other than `ownerId`. `hasItem` is true for one who has an item called
+     * `name`.
+     * @param {{ kind: "boards" | "lessons" | "practice" | "worksheets", name: string }} item
+     */
+    listCopyTargets: (ownerId, item) => learnerRepository.listCopyTargets(database, ownerId, item),
 
     /** Creates a learner with default settings and returns the stored record. */
     createLearner({ name, tier, avatarColor, avatarUri = null }) {

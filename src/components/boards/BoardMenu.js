@@ -85,6 +85,7 @@ export function BoardMenu({ board, label, isUnsaved, onRename, onDuplicated, onD
       )}
       {openSheet === "copy" && (
         <CopyToLearnersSheet
+          kind="boards"
           name={name}
           onCopy={(learnerIds) => boards.copyBoard(board, learnerIds)}
           onClose={closeSheet}

@@ -105,7 +105,12 @@ export function EditorScreen(props) {
         <EditorMenu hasChanges={hasChanges} onOpenSheet={setOpenSheet} onClose={closeSheet} />
       )}
       {openSheet === "copy" && (
-        <CopyToLearnersSheet name={storedName} onCopy={props.onCopy} onClose={closeSheet} />
+        <CopyToLearnersSheet
+          kind={feature}
+          name={storedName}
+          onCopy={props.onCopy}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === "save" && (
         <ConfirmDialog {...saveWarning} onConfirm={saveItem} onCancel={closeSheet} />

@@ -15,10 +15,28 @@ import { getErrorText } from "@/i18n/errorText";
 
 import { Avatar } from "./Avatar";
 
+/** Selects the learners who have no such item yet, so that nobody gets a second copy unasked. */
+function SelectAllRow({ learners, selectedIds, onChange }) {
+  const targetIds = learners.filter(({ hasItem }) => !hasItem).map(({ id }) => id);
+  if (targetIds.length < 2) return null;
+  const isSelected = targetIds.every((id) => selectedIds.includes(id));
+  const isEveryone = targetIds.length === learners.length;
+  return (
+    <ListRow
+      role="checkbox"
+      label={t(isEveryone ? "learners.copy.everyone" : "learners.copy.everyoneWithout")}
+      trailingIcon={isSelected ? "checkbox" : "square-outline"}
+      isSelected={isSelected}
+      onPress={() => onChange(isSelected ? [] : [...new Set([...selectedIds, ...targetIds])])}
+    />
+  );
+}
+
 function LearnerChoices({ learners, selectedIds, onChange }) {
   if (learners.length === 0) return <AppText>{t("learners.copy.noOthers")}</AppText>;
   return (
     <Column gap="xs">
+      <SelectAllRow learners={learners} selectedIds={selectedIds} onChange={onChange} />
       {learners.map((learner) => {
         const isSelected = selectedIds.includes(learner.id);
         const otherIds = selectedIds.filter((id) => id !== learner.id);
@@ -27,6 +45,7 @@ function LearnerChoices({ learners, selectedIds, onChange }) {
             key={learner.id}
             role="checkbox"
             label={learner.name}
+            description={learner.hasItem ? t("learners.copy.hasItem") : undefined}
             leading={<Avatar learner={learner} size={36} />}
             trailingIcon={isSelected ? "checkbox" : "square-outline"}
             isSelected={isSelected}
@@ -40,13 +59,15 @@ function LearnerChoices({ learners, selectedIds, onChange }) {
 
 /**
  * Asks which other learners get a copy of the item called `name`.
- * @param {{ name: string, onCopy: (learnerIds: string[]) => Promise<void>, onClose: Function }} props
+ * @param {object} props
+ * @param {"boards" | "lessons" | "practice" | "worksheets"} props.kind
+ * @param {(learnerIds: string[]) => Promise<void>} props.onCopy
  */
-export function CopyToLearnersSheet({ name, onCopy, onClose }) {
+export function CopyToLearnersSheet({ kind, name, onCopy, onClose }) {
   const { learners } = useServices();
   const { showToast } = useToast();
   const owner = useLearner();
-  const query = useQuery(learners.listLearners);
+  const query = useQuery(() => learners.listCopyTargets(owner.id, { kind, name }));
   const [selectedIds, setSelectedIds] = useState([]);
   const [error, setError] = useState(null);
 
@@ -72,12 +93,8 @@ export function CopyToLearnersSheet({ name, onCopy, onClose }) {
     <Sheet title={t("learners.copy.title", { name })} onClose={onClose} actions={actions}>
       {error && <Banner accent="danger" text={getErrorText(error, "common.errors.saveFailed")} />}
       <QueryResult query={query}>
-        {(allLearners) => (
-          <LearnerChoices
-            learners={allLearners.filter((learner) => learner.id !== owner.id)}
-            selectedIds={selectedIds}
-            onChange={setSelectedIds}
-          />
+        {(targets) => (
+          <LearnerChoices learners={targets} selectedIds={selectedIds} onChange={setSelectedIds} />
         )}
       </QueryResult>
     </Sheet>

@@ -59,6 +59,7 @@ export function ManageWorksheet({ worksheet, onRemove, onClose }) {
   if (sheetName === "copy") {
     return (
       <CopyToLearnersSheet
+        kind="worksheets"
         name={worksheet.title}
         onCopy={(learnerIds) => worksheets.copyWorksheet(learner.id, worksheet.id, learnerIds)}
         onClose={onClose}
