@@ -7,10 +7,11 @@ import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Flex";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryResult } from "@/components/ui/QueryResult";
+import { RecordScreen } from "@/components/ui/RecordScreen";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { useLearner } from "@/hooks/useApp";
 import { useMarkingQueue } from "@/hooks/useMarkingQueue";
+import { useRouteLearner } from "@/hooks/useRouteLearner";
 import { useScreenSize } from "@/hooks/useScreenSize";
 import { t } from "@/i18n";
 import { formatAttemptNumber } from "@/i18n/attemptText";
@@ -59,14 +60,17 @@ function describeHeader(queue, learner, hasTwoPanes) {
   };
 }
 
-export default function MarkingScreen() {
+function Marking({ learner }) {
   const router = useRouter();
-  const learner = useLearner();
   const { width, isShort, isNarrow } = useScreenSize();
   const hasTwoPanes = width >= MIN_TWO_PANE_WIDTH && !isShort;
-  const queue = useMarkingQueue({ selectsFirst: hasTwoPanes });
+  const queue = useMarkingQueue(learner.id, { selectsFirst: hasTwoPanes });
   const { selectedAttempt, nextAttempt } = queue;
-  const openGradebook = () => router.push("/gradebook");
+
+  function openGradebook() {
+    const learnerId = selectedAttempt?.learnerId ?? learner.id;
+    router.push({ pathname: "/gradebook", params: { learnerId } });
+  }
 
   function renderQueue() {
     if (queue.attempts.length === 0) {
@@ -110,6 +114,11 @@ export default function MarkingScreen() {
       <QueryResult query={queue.query}>{renderQueue}</QueryResult>
     </Screen>
   );
+}
+
+export default function MarkingScreen() {
+  const query = useRouteLearner();
+  return <RecordScreen query={query}>{(learner) => <Marking learner={learner} />}</RecordScreen>;
 }
 
 const styles = StyleSheet.create({

@@ -2,17 +2,17 @@ import { useState } from "react";
 
 import { filterByStatus } from "@/domain/grading/gradebook";
 
-import { useLearner, useServices } from "./useApp";
+import { useServices } from "./useApp";
 import { useQuery } from "./useQuery";
 
 /**
- * The attempts to mark, for the open learner or for all. One that is marked or voided stays listed
+ * The attempts to mark, for `learnerId` or for all. One that is marked or voided stays listed
  * while the screen is open, so that it can be corrected.
+ * @param {string} learnerId
  * @param {{ selectsFirst: boolean }} options Whether the first attempt is open by default.
  */
-export function useMarkingQueue({ selectsFirst }) {
+export function useMarkingQueue(learnerId, { selectsFirst }) {
   const { grading } = useServices();
-  const learner = useLearner();
   const [openedAt] = useState(() => new Date().toISOString());
   const [showsAllLearners, setShowsAllLearners] = useState(false);
   const [selectedId, selectAttempt] = useState(null);
@@ -20,7 +20,7 @@ export function useMarkingQueue({ selectsFirst }) {
 
   const allAttempts = query.data ?? [];
   const attempts = allAttempts.filter(
-    ({ learnerId }) => showsAllLearners || learnerId === learner.id,
+    (attempt) => showsAllLearners || attempt.learnerId === learnerId,
   );
   const selectedAttempt =
     attempts.find(({ id }) => id === selectedId) ?? (selectsFirst ? attempts[0] : undefined);

@@ -112,6 +112,50 @@ test("Next attempt opens another learner's work when the queue shows all learner
   expect(screen.getByText("KITTEN")).toBeOnTheScreen();
 });
 
+describe("the gradebook of a learner who is not open", () => {
+  function startWithNoorsAttempt(url) {
+    return startAsAdult({
+      url,
+      async arrange({ services }) {
+        const learner = await addLearner(services, { name: "Noor" });
+        await storeAttempt({ services }, await storeWorksheet({ services, learner }));
+      },
+    });
+  }
+
+  async function openNoorsGradebook() {
+    await startWithNoorsAttempt("/gradebook");
+    await pressControl("Other learners");
+    await pressControl("Noor", "radio");
+  }
+
+  test("opens from their attempt in the queue, and prints their report", async () => {
+    const { adapters } = await startWithNoorsAttempt("/marking");
+    await pressControl("Show 1 from another learner");
+
+    await pressControl("Gradebook");
+    await pressControl("Print report");
+
+    expect(adapters.printer.documents[0].html).toMatch(/Noor.*Animals/s);
+  });
+
+  test("leads to their attempt history", async () => {
+    await openNoorsGradebook();
+
+    await pressControl(/^Animals/);
+
+    expect(screen.getByText("Noor · Attempt history")).toBeOnTheScreen();
+  });
+
+  test("leads to their unmarked attempts", async () => {
+    await openNoorsGradebook();
+
+    await pressControl(/Waiting to be marked/);
+
+    expect(screen.getByText("Noor · 1 attempt waiting")).toBeOnTheScreen();
+  });
+});
+
 test("on a phone, Back returns from an attempt to the queue", async () => {
   await startWithAttempt("/marking", { size: PHONE });
   await pressControl(/^Animals/);

@@ -6,8 +6,9 @@ import { RecordScreen } from "@/components/ui/RecordScreen";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { summarizeGradebook } from "@/domain/grading/gradebook";
-import { useLearner, useServices } from "@/hooks/useApp";
+import { useServices } from "@/hooks/useApp";
 import { useQuery } from "@/hooks/useQuery";
+import { useRouteLearner } from "@/hooks/useRouteLearner";
 import { t } from "@/i18n";
 import { formatAdultHelp, formatAttemptDay, formatAttemptNumber } from "@/i18n/attemptText";
 
@@ -17,10 +18,9 @@ function describeAttempt(attempt) {
   return { title: formatAttemptNumber(attempt), details: [formatAttemptDay(attempt), help] };
 }
 
-export default function AttemptHistoryScreen() {
+function AttemptHistory({ learner }) {
   const { historyId } = useLocalSearchParams();
   const { grading } = useServices();
-  const learner = useLearner();
   const query = useQuery(async () => {
     const attempts = await grading.listHistory(learner.id, historyId);
     return attempts.length > 0 ? attempts : null;
@@ -41,4 +41,11 @@ export default function AttemptHistoryScreen() {
   }
 
   return <RecordScreen query={query}>{renderHistory}</RecordScreen>;
+}
+
+export default function AttemptHistoryScreen() {
+  const query = useRouteLearner();
+  return (
+    <RecordScreen query={query}>{(learner) => <AttemptHistory learner={learner} />}</RecordScreen>
+  );
 }

@@ -54,7 +54,7 @@ function TitleCell({ row, isScored }) {
 }
 
 /** One worksheet, which opens its attempt history. A narrow screen stacks the columns. */
-export function GradebookRow({ row, isLast }) {
+export function GradebookRow({ row, learnerId, isLast }) {
   const styles = useStyles(createStyles);
   const router = useRouter();
   const { isWide } = useScreenSize();
@@ -62,13 +62,17 @@ export function GradebookRow({ row, isLast }) {
   const isScored = getAttemptStatus(shownAttempt) === "marked";
   const day = formatAttemptDay(shownAttempt);
   const attemptCount = t("grading.gradebook.attemptCount", { count: row.attemptCount });
+  const historyRoute = {
+    pathname: "/attempt-history/[historyId]",
+    params: { historyId: row.historyId, learnerId },
+  };
   const result = <AttemptResult attempt={shownAttempt} />;
 
   return (
     <View style={[styles.segment, isLast && styles.lastSegment]}>
       <Touchable
         label={[row.title, attemptCount, day, formatAttemptResult(shownAttempt)].join(", ")}
-        onPress={() => router.push(`/attempt-history/${encodeURIComponent(row.historyId)}`)}
+        onPress={() => router.push(historyRoute)}
         style={styles.row}
       >
         <Column gap="xs" style={styles.titleCell}>

@@ -10,8 +10,9 @@ import { formatPercent } from "@/i18n/attemptText";
 import { GradebookHeading, GradebookRow } from "./GradebookRow";
 import { ScoreChart } from "./ScoreChart";
 
-function Overview({ gradebook: { averagePercent, markedAttempts, waitingCount } }) {
+function Overview({ gradebook: { averagePercent, markedAttempts, waitingCount }, learnerId }) {
   const router = useRouter();
+  const openMarking = () => router.push({ pathname: "/marking", params: { learnerId } });
   const waitingLabel = t("grading.gradebook.waitingCount");
   return (
     <Column>
@@ -33,7 +34,7 @@ function Overview({ gradebook: { averagePercent, markedAttempts, waitingCount } 
           accent="warning"
           value={waitingCount}
           label={waitingLabel}
-          onPress={waitingCount > 0 ? () => router.push("/marking") : undefined}
+          onPress={waitingCount > 0 ? openMarking : undefined}
         />
       </Row>
       <ScoreChart markedAttempts={markedAttempts} />
@@ -43,7 +44,7 @@ function Overview({ gradebook: { averagePercent, markedAttempts, waitingCount } 
 }
 
 /** The figures and the chart, above one row per worksheet. */
-export function GradebookTable({ gradebook }) {
+export function GradebookTable({ gradebook, learnerId }) {
   const { pagePadding } = useScreenSize();
   const { rows } = gradebook;
   return (
@@ -51,9 +52,9 @@ export function GradebookTable({ gradebook }) {
       data={rows}
       keyExtractor={({ historyId }) => historyId}
       windowSize={5}
-      ListHeaderComponent={<Overview gradebook={gradebook} />}
+      ListHeaderComponent={<Overview learnerId={learnerId} gradebook={gradebook} />}
       renderItem={({ item, index }) => (
-        <GradebookRow row={item} isLast={index === rows.length - 1} />
+        <GradebookRow row={item} learnerId={learnerId} isLast={index === rows.length - 1} />
       )}
       contentContainerStyle={[styles.content, { padding: pagePadding }]}
     />

@@ -26,9 +26,9 @@ export function MarkingQueue({ queue, selectedId, isPane }) {
   const renderAttempt = ({ item: attempt }) => (
     <AttemptCard
       attempt={attempt}
-      title={attempt.title}
+      title={queue.showsAllLearners ? attempt.learnerName : attempt.title}
       details={[
-        queue.showsAllLearners && attempt.learnerName,
+        queue.showsAllLearners && attempt.title,
         formatAttemptDay(attempt),
         formatAttemptNumber(attempt),
       ]}

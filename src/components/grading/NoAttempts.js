@@ -5,10 +5,14 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { useLearner } from "@/hooks/useApp";
 import { t } from "@/i18n";
 
-/** An empty state that leads to the Worksheets tab. `textScope` has `emptyTitle` and `emptyText`. */
-export function NoAttempts({ icon, accent, textScope }) {
+/**
+ * An empty state for `learner`, by default the open one, who also gets a link to the Worksheets tab.
+ * `textScope` has `emptyTitle` and `emptyText`.
+ */
+export function NoAttempts({ learner, icon, accent, textScope }) {
   const router = useRouter();
-  const { name } = useLearner();
+  const openLearner = useLearner();
+  const { id, name } = learner ?? openLearner;
   return (
     <EmptyState
       icon={icon}
@@ -16,11 +20,13 @@ export function NoAttempts({ icon, accent, textScope }) {
       title={t(`${textScope}.emptyTitle`)}
       text={t(`${textScope}.emptyText`, { name })}
     >
-      <Button
-        variant="primary"
-        label={t("grading.gradebook.openWorksheets")}
-        onPress={() => router.dismissTo("/worksheets")}
-      />
+      {id === openLearner.id && (
+        <Button
+          variant="primary"
+          label={t("grading.gradebook.openWorksheets")}
+          onPress={() => router.dismissTo("/worksheets")}
+        />
+      )}
     </EmptyState>
   );
 }
