@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { FullTextSheet } from "@/components/spelling/PromptRow";
+import { FullTextSheet } from "@/components/spelling/FullTextSheet";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";

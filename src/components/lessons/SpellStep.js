@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import { QuestionBoard } from "@/components/exercise/QuestionBoard";
+import { FullTextSheet } from "@/components/spelling/FullTextSheet";
 import { KeyButton } from "@/components/spelling/KeyButton";
-import { FullTextSheet } from "@/components/spelling/PromptRow";
 import { useSettings } from "@/hooks/useApp";
 import { useBoardGeometry } from "@/hooks/useBoardGeometry";
 import { useSaveToScrapbook } from "@/hooks/useSaveToScrapbook";

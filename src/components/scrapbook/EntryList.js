@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { UnlockedBanner } from "@/components/gate/UnlockedBanner";
-import { FullTextSheet } from "@/components/spelling/PromptRow";
+import { FullTextSheet } from "@/components/spelling/FullTextSheet";
 import { Button } from "@/components/ui/Button";
 import { CardGrid } from "@/components/ui/CardGrid";
 import { EmptyState } from "@/components/ui/EmptyState";

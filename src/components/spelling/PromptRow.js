@@ -2,15 +2,14 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
-import { Sheet } from "@/components/ui/Sheet";
 import { useBoardGeometry } from "@/hooks/useBoardGeometry";
 import { useKeyTarget } from "@/hooks/useKeyTarget";
-import { useSpeakToggle } from "@/hooks/useSpeech";
 import { t } from "@/i18n";
 import { SPACING } from "@/theme/tokens";
+
+import { FullTextSheet } from "./FullTextSheet";
 
 // Average glyph width of the bold font, as a fraction of its size, with room for word wrapping.
 const GLYPH_WIDTH_RATIO = 0.56;
@@ -24,27 +23,6 @@ function fitText(text, { width, height }, fontSizes) {
     return { fontSize, lineCount, fits };
   });
   return candidates.find(({ fits }) => fits) ?? candidates.at(-1);
-}
-
-/** A sheet with the whole of `text`, after its optional `passage`, and Read aloud. */
-export function FullTextSheet({ title, passage, text, onClose }) {
-  const { isSpeaking, toggleSpeech } = useSpeakToggle("full-text");
-  const actions = (
-    <>
-      <Button
-        icon={isSpeaking ? "stop" : "volume-high-outline"}
-        label={t(isSpeaking ? "board.stopReading" : "board.readAloud")}
-        onPress={() => toggleSpeech([passage, text].filter(Boolean).join("\n"))}
-      />
-      <Button variant="primary" label={t("common.close")} onPress={onClose} />
-    </>
-  );
-  return (
-    <Sheet title={title} onClose={onClose} actions={actions} maxWidth={760}>
-      {passage && <AppText style={styles.passage}>{passage}</AppText>}
-      {text && <AppText variant="title">{text}</AppText>}
-    </Sheet>
-  );
 }
 
 /**
@@ -108,5 +86,4 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   text: { flex: 1, textAlign: "left", userSelect: "none" },
-  passage: { fontSize: 22, lineHeight: 32 },
 });
