@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { getAnswerOutcome } from "@/domain/grading/answerMatch";
 import { isBlankAnswer } from "@/domain/grading/scoring";
@@ -28,10 +28,12 @@ export function useWorksheetRun(openedAttempt) {
   const [passagePageIndex, setPassagePageIndex] = useState(0);
   const [outcome, setOutcome] = useState(null);
 
+  // A second finger can type after the composer is reset and before `questionIndex` is rendered.
+  const composerIndexRef = useRef(questionIndex);
   const composer = useComposer({
     initialText: answers[questionIndex].text,
     onChange({ text }) {
-      attempts.saveAnswer(attempt, questionIndex, text).catch(showSaveError);
+      attempts.saveAnswer(attempt, composerIndexRef.current, text).catch(showSaveError);
       if (outcome) setOutcome(null);
     },
   });
@@ -45,6 +47,7 @@ export function useWorksheetRun(openedAttempt) {
     setOutcome(null);
     if (nextIndex === questionIndex) return;
     setQuestionIndex(nextIndex);
+    composerIndexRef.current = nextIndex;
     composer.getState().resetText(answers[nextIndex].text);
     attempts.saveQuestionIndex(attempt.id, nextIndex).catch(showSaveError);
   }

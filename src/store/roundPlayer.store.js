@@ -42,6 +42,8 @@ export function createRoundPlayerStore(initialRound, { practice, speech }, { ses
       /** Counts the current item, spelled or skipped, and shows the next. */
       advanceItem() {
         const { round, question } = get();
+        // A second finger can still reach this composer until the next item is rendered.
+        question.getState().composer.getState().setLocked(true);
         set(createItemState(advanceRound(round, { isCorrect: question.getState().isDone })));
         saveRound(get().round);
       },

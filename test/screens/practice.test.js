@@ -11,6 +11,7 @@ import {
   passGate,
   pressControl,
   restartApp,
+  selectKeysTogether,
   spellText,
   startAsAdult,
   startAsLearner,
@@ -150,4 +151,14 @@ describe("the My Prompts editor", () => {
     expect(promptSets).toEqual([]);
     expect(screen.getAllByText(/up to 50 words. This one has 51/)).not.toHaveLength(0);
   });
+});
+
+test("a letter touched together with Skip is not stored for the next word", async () => {
+  const { services, learner } = await startRound();
+
+  await selectKeysTogether("next", "b");
+  await advanceTime();
+
+  const round = await services.practice.findUnfinishedRound(learner.id);
+  expect(round).toMatchObject({ itemIndex: 1, text: "" });
 });

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { mergeRects } from "@/domain/rectangles";
 
@@ -8,7 +8,9 @@ import {
   getMessageText,
   listSpokenTexts,
   PHONE,
+  pressControl,
   restartApp,
+  selectKeysTogether,
   spellText,
   startAsLearner,
   tapKeyNow,
@@ -265,4 +267,28 @@ test("an answer that could not be saved survives Talk while the database fails",
   await tapStepKeys("talk", "return");
 
   expect(getMessageText()).toBe("CA");
+});
+
+test("closing the full question stops its reading", async () => {
+  const { adapters, services } = await startWorksheet();
+  adapters.speech.mode = "manual";
+  await tapKeys("prompt");
+  fireEvent.press(screen.getAllByRole("button", { name: "Read aloud" }).at(-1));
+  await advanceTime();
+  expect(services.speech.getStatus().speakingMessageId).not.toBeNull();
+
+  await pressControl("Close");
+
+  expect(services.speech.getStatus().speakingMessageId).toBeNull();
+});
+
+test("a letter touched together with Next does not replace the previous answer", async () => {
+  const app = await startWorksheet();
+  await spellText("cat");
+
+  await selectKeysTogether("next", "d");
+  await advanceTime();
+
+  const { answers } = await app.services.attempts.openAttempt(app.learner.id, app.arranged.id);
+  expect(answers.map(({ text }) => text)).toEqual(["CAT", "D"]);
 });

@@ -51,6 +51,12 @@ export async function tapKeys(...keys) {
   }
 }
 
+/** Selects the keys before React renders again, as fingers that land in one event do. */
+export function selectKeysTogether(...keys) {
+  const handlers = keys.map((key) => getKey(key).props.onAccessibilityTap);
+  return act(async () => handlers.forEach((selectKey) => selectKey()));
+}
+
 export const spellText = (text) => tapKeys(...text);
 
 function collectText(node) {
