@@ -328,3 +328,31 @@ describe("title and passage", () => {
     ]);
   });
 });
+
+describe("a pasted chat reply", () => {
+  const worksheet = ["## Rain", "1. What is 3 + 4?", "Answer Key", "1. 7"];
+
+  test("loses its greeting and sign-off", () => {
+    const reply = ["Sure! Here's a worksheet:", "", ...worksheet, "", "Let me know if that works!"];
+
+    expect(parseLines(...reply)).toEqual(parseLines(...worksheet));
+  });
+
+  test("has choices that are written as list items", () => {
+    expect(parsePrompts("1. What falls?\n   - A) rain\n   - B) sand")).toEqual([
+      "What falls?\nA) rain\nB) sand",
+    ]);
+  });
+});
+
+test("an instruction between questions is not joined to the question above it", () => {
+  const { passage, questions } = parseLines(
+    "1. A ____ moos.",
+    "",
+    "Circle T or F",
+    "2. Cats bark.",
+  );
+
+  expect(questions.map(({ prompt }) => prompt)).toEqual(["A ____ moos.", "Cats bark."]);
+  expect(passage).toBe("(2) Circle T or F");
+});

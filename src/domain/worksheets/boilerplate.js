@@ -15,6 +15,10 @@ const PAGE_NOTE =
   /^(?:©|copyright (?:©|\d)|www\.\S{1,80}$|\(?continued(?: on (?:the )?(?:next page|back))?\)?$)/i;
 const HORIZONTAL_RULE = /^[-–—=*~]{3,}$/;
 const CONTINUED_SUFFIX = /\(?\b(?:continued|cont['’]?d?\.?)\)?$|\bpage \d{1,3}(?: of \d{1,3})?$/i;
+// The first and last lines of a chat assistant's reply.
+const REPLY_OPENING =
+  /^(?:(?:sure|certainly|absolutely|of course|okay|great)[!,.] )?here(?:['’]s| is| are) [^.?]{0,200}\b(?:worksheet|quiz)\b[^.?]{0,200}\.?$/i;
+const REPLY_CLOSING = /^(?:let me know (?:if|whether)|would you like me to|i hope this helps)\b/i;
 const EDGE_LINE_COUNT = 2;
 
 function isBoilerplate({ text }) {
@@ -27,6 +31,12 @@ function removeFixedBoilerplate(lines) {
   return lines
     .filter((line) => !isBoilerplate(line))
     .map((line) => ({ ...line, text: line.text.replace(TRAILING_FIELDS, "").trim() }));
+}
+
+function removeReplyFrame(lines) {
+  if (!lines[1]?.followsEmptyLine || !REPLY_OPENING.test(lines[0].text)) return lines;
+  const hasClosing = REPLY_CLOSING.test(lines.at(-1).text) && lines.at(-1).followsEmptyLine;
+  return lines.slice(1, hasClosing ? -1 : undefined);
 }
 
 /** Returns the form of a header or title that is equal on every page. */
@@ -76,12 +86,13 @@ function removeRunningLines(pages) {
 }
 
 /**
- * Joins the pages, without Name and Date fields, page numbers, running headers and footers.
+ * Joins the pages, without Name and Date fields, page numbers, running headers and footers,
+ * or the greeting and sign-off of a pasted chat reply.
  * @param {import("./textLines").Line[][]} pages
  * @returns {import("./textLines").Line[]}
  */
 export function removeBoilerplate(pages) {
   const cleanPages = pages.map(removeFixedBoilerplate);
-  if (pages.length === 1) return cleanPages[0];
+  if (pages.length === 1) return removeReplyFrame(cleanPages[0]);
   return removeRunningLines(cleanPages.map(removePageNumber).filter((lines) => lines.length > 0));
 }

@@ -1,5 +1,5 @@
 import { isShortAnswer } from "./inlineAnswers";
-import { asksForAnswer, endsSentence, isTabular } from "./phrases";
+import { asksForAnswer, endsSentence, isTabular, startsWithInstruction } from "./phrases";
 
 /**
  * @typedef {object} Block The lines of one question.
@@ -37,6 +37,12 @@ function findRestarts(lines) {
   return restarts;
 }
 
+/** "Circle T or F", set apart and directly before a question, introduces the questions below it. */
+function isSectionInstruction(line, nextLine) {
+  const isSetApart = line.followsEmptyLine && nextLine?.kind === "question";
+  return isSetApart && !nextLine.followsEmptyLine && startsWithInstruction(line.text);
+}
+
 function continuesPrompt(block, line, precedesRestart) {
   if (block.answerText !== undefined || block.options.length > 0) return false;
   const lastText = block.promptLines.at(-1).body;
@@ -47,6 +53,8 @@ function continuesPrompt(block, line, precedesRestart) {
 /** Adds `line` to `block` and returns true, or returns false if it is no part of that question. */
 function addLine(block, line, { previousLine, nextLine, precedesRestart }) {
   if (line.kind === "heading") return false;
+  const hasPrompt = block.promptLines.at(-1).body !== "";
+  if (line.kind === "text" && hasPrompt && isSectionInstruction(line, nextLine)) return false;
   if (line.kind === "answer" || line.kind === "blank") {
     addAnswerLine(block, line.body);
   } else if (OPTION_KINDS.includes(line.kind)) {

@@ -5,6 +5,8 @@ export const BLANK = "____";
 /** A horizontal gap wider than a word space. */
 export const WIDE_GAP = "   ";
 export const PAGE_BREAK = "\f";
+// Markdown writes choices as list items: "- A) rain".
+const BULLET_BEFORE_CHOICE = /^\s{0,12}[-•◦]\s{1,3}(?=\(?[a-h]\)\s)/i;
 
 /**
  * @typedef {object} Line
@@ -35,6 +37,7 @@ function normalizeWhitespace(whitespace) {
 function normalizeLine(text) {
   return text
     .replace(/\*\*([^*]{1,300})\*\*/g, "$1")
+    .replace(BULLET_BEFORE_CHOICE, "")
     .replace(/[.…]{5,}|…{2,}/g, BLANK)
     .replace(/_{3,}/g, BLANK)
     .replace(IRREGULAR_WHITESPACE, normalizeWhitespace)
