@@ -8,6 +8,8 @@ const ITEM_SEPARATOR = /[\r\n\t;\u2028\u2029]|(?<!\d),|,(?!\d{3}(?!\d))/;
 const LIST_MARKER = /^(?:[•◦▪·]\s*|[-–*]\s+|\d+[.)](?:\s+|(?=\p{L})))/u;
 // A word processor puts a tab after the marker.
 const MARKER_BEFORE_TAB = /^ *(?:\d+[.)]|[-–*•◦▪·])\t/gm;
+// "Week 3 words:" names the list that follows it.
+const LIST_HEADING = /^\s*\p{L}[^\r\n,:]{0,80}:(?=[ \t]*[\r\n]\s*\S)/u;
 const SURROUNDING_QUOTES = /^["“]|["”]$/g;
 
 function cleanItem(text) {
@@ -17,7 +19,8 @@ function cleanItem(text) {
 
 /** Returns the distinct items of a list that was typed or pasted as lines or with commas. */
 export function parsePromptItems(text) {
-  const items = text.replace(MARKER_BEFORE_TAB, "").split(ITEM_SEPARATOR).map(cleanItem);
+  const listText = text.replace(LIST_HEADING, "").replace(MARKER_BEFORE_TAB, "");
+  const items = listText.split(ITEM_SEPARATOR).map(cleanItem);
   const itemsByLowerCase = new Map();
   for (const item of items.filter(Boolean)) {
     if (!itemsByLowerCase.has(item.toLowerCase())) itemsByLowerCase.set(item.toLowerCase(), item);

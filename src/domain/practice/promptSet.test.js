@@ -10,6 +10,7 @@ test.each([
   "1. Mom\n2)Uncle Leo",
   "1.\tMom\n2.\tUncle Leo",
   "• Mom\n- Uncle Leo",
+  "Week 3 words:\nMom\nUncle Leo",
   '"Mom","Uncle Leo"',
   "Mom\nmom\nUncle Leo",
 ])("%j has two items", (text) => {
