@@ -15,3 +15,12 @@ test("counts each activity in its local week, which begins on Monday", () => {
     { none: 0, low: 0, high: 0, unhinted: 3, hinted: 2 },
   ]);
 });
+
+test("a lesson with every question skipped does not count as done without support", () => {
+  const now = new Date(2027, 0, 13);
+  const lesson = { kind: "lesson", finishedAt: now.toISOString(), support: "none" };
+
+  const weeks = summarizeWeeks([{ ...lesson, answeredCount: 0 }], now);
+
+  expect(weeks.at(-1).counts.none).toBe(0);
+});

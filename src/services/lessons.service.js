@@ -31,6 +31,9 @@ export function createLessonService({ adapters, database }) {
       return lessonRepository.listLessons(database, { ...filter, learnerId, lastDate });
     },
 
+    /** Returns the lesson with its `steps`, or null, without starting it. */
+    findLesson: (learnerId, lessonId) => lessonRepository.findLesson(database, learnerId, lessonId),
+
     /**
      * Returns `{ lesson, progress }`, or null for an unknown lesson. Opening starts the lesson, so
      * that a sync in progress cannot delete it.

@@ -4,7 +4,7 @@ import { addDays } from "date-fns/addDays";
 import { formatLocalDate } from "@/domain/localDate";
 
 import { buildFeedLessons } from "../fakes/feedClient";
-import { advanceTime, pressControl, startAsLearner } from "../support";
+import { advanceTime, passGate, pressControl, startAsLearner } from "../support";
 
 const TITLES = ["The Cat", "Why Bees Dance", "A Statue in the Harbor"];
 const OFFLINE_TEXT = "You’re offline.";
@@ -99,4 +99,21 @@ test("a long history renders only its first rows", async () => {
   });
 
   expect(screen.getAllByText("The Cat").length).toBeLessThan(10);
+});
+
+test("an adult's preview shows a daily lesson's answers", async () => {
+  await startSynced();
+
+  await passGate("Preview The Cat");
+
+  expect(screen.getByText(/^Answer: cat/i)).toBeOnTheScreen();
+});
+
+test("a previewed lesson is still new to the learner", async () => {
+  await startSynced();
+  await passGate("Preview The Cat");
+
+  await pressControl("Go back");
+
+  expect(screen.getByRole("button", { name: "The Cat. Tier 1. New" })).toBeOnTheScreen();
 });

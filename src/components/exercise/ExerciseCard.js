@@ -8,12 +8,23 @@ import { IconSquare } from "@/components/ui/Icon";
 import { t } from "@/i18n";
 import { MIN_TARGET_SIZE, SPACING } from "@/theme/tokens";
 
+function getAdultButtonProps({ title, editHref, previewHref }) {
+  if (editHref) {
+    return { icon: "create-outline", label: t("lessons.editItem", { title }), href: editHref };
+  }
+  if (previewHref) {
+    return { icon: "eye-outline", label: t("lessons.preview.open", { title }), href: previewHref };
+  }
+  return null;
+}
+
 /**
- * A lesson or round in a `CardGrid`. `editHref` adds a gated Edit button; `children` show the
- * status, which `statusText` gives to screen readers.
+ * A lesson or round in a `CardGrid`. `editHref` or `previewHref` adds a gated button; `children`
+ * show the status, which `statusText` gives to screen readers.
  */
 export function ExerciseCard(props) {
-  const { icon, accent, title, description, badge, statusText, editHref, onPress } = props;
+  const { icon, accent, title, description, badge, statusText, onPress } = props;
+  const adultButton = getAdultButtonProps(props);
   const label = [title, statusText].filter(Boolean).join(". ");
   return (
     <View style={styles.fill}>
@@ -24,7 +35,7 @@ export function ExerciseCard(props) {
         onPress={onPress}
         style={styles.fill}
       >
-        <Row style={[styles.top, editHref && styles.topBesideButton]}>
+        <Row style={[styles.top, adultButton && styles.topBesideButton]}>
           <IconSquare icon={icon} accent={accent} />
           {badge}
         </Row>
@@ -38,14 +49,9 @@ export function ExerciseCard(props) {
         </Column>
         <Row wraps>{props.children}</Row>
       </Card>
-      {editHref && (
-        <View style={styles.editButton}>
-          <GatedButton
-            isIconOnly
-            icon="create-outline"
-            label={t("lessons.editItem", { title })}
-            href={editHref}
-          />
+      {adultButton && (
+        <View style={styles.adultButton}>
+          <GatedButton isIconOnly {...adultButton} />
         </View>
       )}
     </View>
@@ -57,5 +63,5 @@ const styles = StyleSheet.create({
   top: { justifyContent: "space-between" },
   topBesideButton: { paddingRight: MIN_TARGET_SIZE + SPACING.md },
   text: { textAlign: "left" },
-  editButton: { position: "absolute", top: 19, right: 19 },
+  adultButton: { position: "absolute", top: 19, right: 19 },
 });

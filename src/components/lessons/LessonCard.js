@@ -36,6 +36,7 @@ export function LessonCard({ lesson }) {
       badge={<Badge accent="lessons" label={tierText} />}
       statusText={`${tierText}. ${statusText}`}
       editHref={lesson.source === "custom" ? `/edit-lesson?lessonId=${id}` : undefined}
+      previewHref={lesson.source === "feed" ? `/preview-lesson?lessonId=${id}` : undefined}
       onPress={() => router.navigate(`/lesson/${id}`)}
     >
       {status === "started" ? (
