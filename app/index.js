@@ -17,7 +17,7 @@ export default function LearnerPickerScreen() {
   const router = useRouter();
   const { session } = useStores();
   const { showError } = useToast();
-  const { isNarrow, isShort } = useScreenSize();
+  const { isPhone } = useScreenSize();
   const query = useQuery(useServices().learners.listLearners);
 
   const [openLearner] = useAction(async (learner) => {
@@ -37,7 +37,7 @@ export default function LearnerPickerScreen() {
           <CardGrid
             sections={learners.length > 0 ? [{ items: [...learners, ADD_TILE] }] : []}
             renderItem={renderTile}
-            minCardWidth={isNarrow || isShort ? 140 : 220}
+            minCardWidth={isPhone ? 140 : 220}
             maxWidth={1048}
             ListHeaderComponent={<PickerHeader hasLearners={learners.length > 0} />}
             ListEmptyComponent={<NoLearners />}

@@ -1,13 +1,10 @@
 import { graphemeSegments } from "unicode-segmenter/grapheme";
 
+import { collapseWhitespace } from "./text";
+
 export const MAX_NAME_LENGTH = 40;
 export const TIERS = [1, 2, 3];
 export const AVATAR_COLORS = ["indigo", "teal", "green", "amber", "plum", "slate"];
-
-/** Returns `name` as it is stored: trimmed, with single spaces. */
-export function normalizeLearnerName(name) {
-  return name.replace(/\s+/g, " ").trim();
-}
 
 /**
  * @param {string} name
@@ -15,7 +12,7 @@ export function normalizeLearnerName(name) {
  * @returns {"nameMissing" | "nameTooLong" | "nameTaken" | null}
  */
 export function findNameProblem(name, otherNames) {
-  const normalizedName = normalizeLearnerName(name).toLowerCase();
+  const normalizedName = collapseWhitespace(name).toLowerCase();
   if (normalizedName === "") return "nameMissing";
   if ([...normalizedName].length > MAX_NAME_LENGTH) return "nameTooLong";
   if (otherNames.some((otherName) => otherName.toLowerCase() === normalizedName))

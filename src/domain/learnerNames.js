@@ -1,7 +1,7 @@
 import { graphemeSegments } from "unicode-segmenter/grapheme";
 
-import { findNameProblem, MAX_NAME_LENGTH, normalizeLearnerName } from "./learner";
-import { normalizeForSearch } from "./text";
+import { findNameProblem, MAX_NAME_LENGTH } from "./learner";
+import { collapseWhitespace, normalizeForSearch } from "./text";
 
 /** Shortens `text` to `maxLength` code points without splitting a character. */
 function truncateText(text, maxLength) {
@@ -15,11 +15,11 @@ function truncateText(text, maxLength) {
 
 /** Returns `name`, or if it is among `takenNames` the first free one of "Sam (2)", "Sam (3)"… */
 export function createUniqueName(name, takenNames) {
-  let candidate = normalizeLearnerName(name);
+  let candidate = collapseWhitespace(name);
   const stem = candidate.replace(/ \(\d{1,2}\)$/, "");
   for (let number = 2; findNameProblem(candidate, takenNames) === "nameTaken"; number += 1) {
     const suffix = ` (${number})`;
-    candidate = normalizeLearnerName(truncateText(stem, MAX_NAME_LENGTH - suffix.length) + suffix);
+    candidate = collapseWhitespace(truncateText(stem, MAX_NAME_LENGTH - suffix.length) + suffix);
   }
   return candidate;
 }

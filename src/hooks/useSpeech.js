@@ -12,7 +12,7 @@ export function useSpeechStatus(selector) {
 export function useSpeakToggle(messageId) {
   const { speech } = useServices();
   const isSpeaking = useSpeechStatus((status) => status.speakingMessageId === messageId);
-  const toggleSpeech = (text) =>
-    isSpeaking ? speech.stopSpeech() : speech.speakMessage(text, { messageId });
+  const toggleSpeech = (text, options) =>
+    isSpeaking ? speech.stopSpeech() : speech.speakMessage(text, { ...options, messageId });
   return { isSpeaking, toggleSpeech };
 }

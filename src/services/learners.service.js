@@ -1,7 +1,8 @@
 import * as layoutRepository from "@/db/layouts.repository";
 import * as learnerRepository from "@/db/learners.repository";
 import { BUILT_IN_LAYOUTS } from "@/domain/layouts";
-import { findNameProblem, MAX_NAME_LENGTH, normalizeLearnerName } from "@/domain/learner";
+import { findNameProblem, MAX_NAME_LENGTH } from "@/domain/learner";
+import { collapseWhitespace } from "@/domain/text";
 import { createAppError } from "@/utils/appError";
 
 const ACTIVE_LEARNER_FLAG = "activeLearnerId";
@@ -43,7 +44,7 @@ export function createLearnerService({ adapters, database }) {
     createLearner({ name, tier, avatarColor, avatarUri = null }) {
       const learner = {
         id: system.createId(),
-        name: normalizeLearnerName(name),
+        name: collapseWhitespace(name),
         avatarUri,
         avatarColor,
         tier,
@@ -63,7 +64,7 @@ export function createLearnerService({ adapters, database }) {
       return database.transaction(async (transaction) => {
         const normalizedChanges = { ...changes };
         if ("name" in changes) {
-          normalizedChanges.name = normalizeLearnerName(changes.name);
+          normalizedChanges.name = collapseWhitespace(changes.name);
           await assertValidName(transaction, normalizedChanges.name, learnerId);
         }
         await learnerRepository.updateLearner(transaction, learnerId, normalizedChanges);

@@ -16,12 +16,11 @@ const PANEL_WIDTH = 340;
 
 /** The grid and the selected cell's panel: side by side in landscape, and otherwise stacked. */
 export function EditorPanes({ draft, selection, notices, sourcePhotoPath, showsErrors }) {
-  const { width, height, isWide, isNarrow, isShort, pagePadding } = useScreenSize();
+  const { width, height, isWide, isPhone, pagePadding } = useScreenSize();
   const [areNoticesOpen, setAreNoticesOpen] = useState(notices.length > 0);
   const gridScrollRef = useRef(null);
   const hasTwoPanes = isWide && width > height;
-  const isCompact = isNarrow || isShort;
-  const padding = isCompact ? SPACING.md : pagePadding;
+  const padding = isPhone ? SPACING.md : pagePadding;
 
   // In the stacked layout the grid may be scrolled out of view when a move or a merge starts.
   useEffect(() => {
@@ -51,10 +50,10 @@ export function EditorPanes({ draft, selection, notices, sourcePhotoPath, showsE
             action={{ label: t("boards.notices.dismiss"), onPress: () => setAreNoticesOpen(false) }}
           />
         )}
-        {sourcePhotoPath && isCompact && <SourcePhoto path={sourcePhotoPath} />}
-        <GridToolbar draft={draft} selection={selection} isCompact={isCompact} />
+        {sourcePhotoPath && isPhone && <SourcePhoto path={sourcePhotoPath} />}
+        <GridToolbar draft={draft} selection={selection} isCompact={isPhone} />
         <View style={styles.gridRow}>
-          {sourcePhotoPath && !isCompact && (
+          {sourcePhotoPath && !isPhone && (
             <SourcePhoto path={sourcePhotoPath} style={styles.sidePhoto} />
           )}
           <EditorGrid

@@ -21,17 +21,16 @@ function formatTotal(attempt) {
 /** The running total: points while answers are unmarked, then the score. `children` is a button. */
 export function ScoreTotal({ attempt, children }) {
   const colors = useColors();
-  const { isNarrow, isShort } = useScreenSize();
-  const isCompact = isNarrow || isShort;
+  const { isPhone } = useScreenSize();
   const counts = Object.entries(countMarks(attempt.answers))
     .filter(([, count]) => count > 0)
     .map(([mark, count]) => t(`grading.markCounts.${mark}`, { count }));
 
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-      <Card accent="board" style={[styles.card, isCompact && styles.compactCard]}>
+      <Card accent="board" style={[styles.card, isPhone && styles.compactCard]}>
         <Row fills aria-live="polite">
-          <AppText variant={isCompact ? "title" : "display"} color={colors.accents.board.text}>
+          <AppText variant={isPhone ? "title" : "display"} color={colors.accents.board.text}>
             {formatTotal(attempt)}
           </AppText>
           <AppText variant="secondary" numberOfLines={3} style={styles.counts}>

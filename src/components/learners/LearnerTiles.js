@@ -15,17 +15,16 @@ import { Avatar } from "./Avatar";
 
 export function LearnerTile({ learner, onPress }) {
   const styles = useStyles(createStyles);
-  const { isNarrow, isShort } = useScreenSize();
-  const isSmall = isNarrow || isShort;
+  const { isPhone } = useScreenSize();
   return (
     <Card
       label={learner.name}
       testID={`learner-${learner.name}`}
       onPress={onPress}
-      style={[styles.tile, !isSmall && styles.largeTile]}
+      style={[styles.tile, !isPhone && styles.largeTile]}
     >
-      <Avatar learner={learner} size={isSmall ? 80 : 112} />
-      <AppText variant={isSmall ? "heading" : "title"} isCentered style={styles.name}>
+      <Avatar learner={learner} size={isPhone ? 80 : 112} />
+      <AppText variant={isPhone ? "heading" : "title"} isCentered style={styles.name}>
         {learner.name}
       </AppText>
     </Card>
@@ -36,12 +35,12 @@ export function AddLearnerTile() {
   const styles = useStyles(createStyles);
   const router = useRouter();
   const { text } = useColors().accents.settings;
-  const { isNarrow, isShort } = useScreenSize();
+  const { isPhone } = useScreenSize();
   return (
     <GatedTouchable
       label={t("learners.add")}
       onPress={() => router.push("/add-learner")}
-      style={[styles.tile, styles.addTile, !isNarrow && !isShort && styles.largeTile]}
+      style={[styles.tile, styles.addTile, !isPhone && styles.largeTile]}
     >
       <Icon name="add" size={44} color={text} />
       <AppText variant="heading" color={text} isCentered>

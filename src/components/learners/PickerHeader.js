@@ -11,17 +11,16 @@ import { SPACING } from "@/theme/tokens";
 
 export function PickerHeader({ hasLearners }) {
   const colors = useColors();
-  const { isNarrow, isShort } = useScreenSize();
-  const isSmall = isNarrow || isShort;
+  const { isPhone, isShort } = useScreenSize();
   return (
-    <Column gap={isShort ? "sm" : "xl"} style={!isSmall && styles.spacious}>
+    <Column gap={isShort ? "sm" : "xl"} style={!isPhone && styles.spacious}>
       <Row>
-        <Logo size={isSmall ? 40 : 48} />
+        <Logo size={isPhone ? 40 : 48} />
         <AppText variant="title">{t("common.appName")}</AppText>
       </Row>
       {hasLearners && (
         <Column gap="xs">
-          <AppText variant={isSmall ? "title" : "display"} role="heading">
+          <AppText variant={isPhone ? "title" : "display"} role="heading">
             {t("learners.picker.title")}
           </AppText>
           <AppText color={colors.secondaryText}>{t("learners.picker.subtitle")}</AppText>

@@ -17,7 +17,7 @@ import { MIN_TARGET_SIZE, SPACING } from "@/theme/tokens";
 
 import { Avatar } from "./Avatar";
 
-export function listTierOptions() {
+function listTierOptions() {
   return TIERS.map((tier) => ({ value: tier, label: t("common.tier", { tier }) }));
 }
 

@@ -1,5 +1,3 @@
-import { VoiceSection } from "@/components/voices/VoiceSection";
-
 import { AboutSection } from "./AboutSection";
 import { AccessSection } from "./AccessSection";
 import { GradingSection } from "./GradingSection";
@@ -9,6 +7,7 @@ import { LookSection } from "./LookSection";
 import { PredictionSection } from "./PredictionSection";
 import { ProfileSection } from "./ProfileSection";
 import { TransferSection } from "./TransferSection";
+import { VoiceSection } from "./VoiceSection";
 
 /**
  * The entries of the Settings menu, in order. Each has the label `settings.sections.<id>`, and

@@ -6,7 +6,7 @@ import { t } from "@/i18n";
 
 import { ActionKey } from "./ActionKey";
 
-export const BOARD_MESSAGE_ID = "board-message";
+const BOARD_MESSAGE_ID = "board-message";
 
 function SpeakKey({ composer, rect, onSpeak }) {
   const { isSpeaking, toggleSpeech } = useSpeakToggle(BOARD_MESSAGE_ID);

@@ -11,7 +11,7 @@ import { KeyButton } from "./KeyButton";
 import { LayoutMenuButton } from "./LayoutSwitcher";
 
 /** Opens the free board above the exercise, which stays mounted with its answer. */
-export function TalkButton() {
+function TalkButton() {
   const router = useRouter();
   const { isNarrow } = useScreenSize();
   return (

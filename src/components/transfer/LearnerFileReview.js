@@ -11,16 +11,16 @@ import { formatFullDate } from "@/i18n/dates";
 import { formatCount } from "@/i18n/numbers";
 
 function listContents({ records, photosByPath }) {
-  const describe = (id, icon, accent, count) => ({ id, icon, accent, count });
+  const createCount = (id, icon, accent, count) => ({ id, icon, accent, count });
   return [
-    describe("boards", "grid", "board", records.boards.length),
-    describe("photos", "image", "board", photosByPath.size),
-    describe("lessons", "book", "lessons", records.lessons.length),
-    describe("entries", "bookmark", "scrapbook", records.scrap_entries.length),
-    describe("promptSets", "list", "practice", records.prompt_sets.length),
-    describe("practiceRounds", "barbell", "practice", records.practice_rounds.length),
-    describe("worksheets", "document-text", "worksheets", records.worksheets.length),
-    describe("attempts", "ribbon", "worksheets", records.attempts.length),
+    createCount("boards", "grid", "board", records.boards.length),
+    createCount("photos", "image", "board", photosByPath.size),
+    createCount("lessons", "book", "lessons", records.lessons.length),
+    createCount("entries", "bookmark", "scrapbook", records.scrap_entries.length),
+    createCount("promptSets", "list", "practice", records.prompt_sets.length),
+    createCount("practiceRounds", "barbell", "practice", records.practice_rounds.length),
+    createCount("worksheets", "document-text", "worksheets", records.worksheets.length),
+    createCount("attempts", "ribbon", "worksheets", records.attempts.length),
   ];
 }
 

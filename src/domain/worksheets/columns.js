@@ -10,8 +10,12 @@ const MAX_GUTTER_CANDIDATE_COUNT = 12;
 const FOOTER_PITCH = 2.4;
 
 function splitRows(rows, gutterX) {
-  const select = (isOnSide) => rows.map((row) => row.filter(isOnSide)).filter((row) => row.length);
-  return [select(({ left }) => left < gutterX), select(({ left }) => left >= gutterX)];
+  const selectSegments = (isOnSide) =>
+    rows.map((row) => row.filter(isOnSide)).filter((row) => row.length);
+  return [
+    selectSegments(({ left }) => left < gutterX),
+    selectSegments(({ left }) => left >= gutterX),
+  ];
 }
 
 function countQuestions(rows) {

@@ -1,13 +1,12 @@
 import { useEffect } from "react";
 
 import { QueryResult } from "@/components/ui/QueryResult";
+import { CurrentVoiceCard } from "@/components/voices/CurrentVoiceCard";
+import { PersonalVoiceCard } from "@/components/voices/PersonalVoiceCard";
+import { PremiumVoicesCard } from "@/components/voices/PremiumVoicesCard";
+import { SystemVoicesCard } from "@/components/voices/SystemVoicesCard";
+import { createDefaultOption, createDeviceOption } from "@/components/voices/voiceOptions";
 import { useAppStore, useStores } from "@/hooks/useApp";
-
-import { CurrentVoiceCard } from "./CurrentVoiceCard";
-import { PersonalVoiceCard } from "./PersonalVoiceCard";
-import { PremiumVoicesCard } from "./PremiumVoicesCard";
-import { SystemVoicesCard } from "./SystemVoicesCard";
-import { createDefaultOption, createDeviceOption } from "./voiceOptions";
 
 function useVoicesQuery() {
   const { loadVoices } = useStores().voices.getState();
