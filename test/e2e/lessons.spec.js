@@ -1,7 +1,8 @@
 import { VIEWPORTS } from "../../scripts/lib/chromium";
 import { buildFeedLessons } from "../fakes/feedClient";
 import { expect, getKey, openLearner, test } from "./support";
-import { getCard, openCustomLesson, pressTab, tapStepKey } from "./support/lessons";
+import { pressTab } from "./support/controls";
+import { getCard, openCustomLesson, tapStepKey } from "./support/lessons";
 
 const FEED_TIMEOUT_MS = 15_000;
 const FIXED_KEY_ID = /^key-([A-Z]|speak|backspace|space|clear|quick-.*)$/;

@@ -1,7 +1,8 @@
-import { chooseFile, pressButton } from "../worksheets/browser";
+import { chooseFile } from "../worksheets/browser";
 import { createPdf } from "../worksheets/pdfFiles";
 import { expect, getKey, passGate, spellText, tapKey, test } from "./support";
-import { getCard, pressTab } from "./support/lessons";
+import { pressButton, pressTab } from "./support/controls";
+import { getCard } from "./support/lessons";
 import { chooseLearnerFile, deleteOpenLearner, downloadExport } from "./support/transfer";
 import { buildVoiceFiles, downloadAndChooseVoice, getVoiceDirectory } from "./support/voices";
 

@@ -1,5 +1,6 @@
 import { expect, getKey, openLearner, passGate, test, touchDown, touchUp } from "./support";
-import { getCard, pressTab } from "./support/lessons";
+import { pressTab } from "./support/controls";
+import { getCard } from "./support/lessons";
 
 const CLOCK_STEP_MS = 500;
 const MAX_CLOCK_STEP_COUNT = 60;

@@ -1,8 +1,9 @@
 import { Buffer } from "node:buffer";
 
-import { chooseFile, openNewWorksheet, pressButton, renderPaperPage } from "../worksheets/browser";
+import { chooseFile, openNewWorksheet, renderPaperPage } from "../worksheets/browser";
 import { createPdf } from "../worksheets/pdfFiles";
 import { expect, test } from "./support";
+import { pressButton } from "./support/controls";
 
 const getField = (page, name) => page.getByRole("textbox", { name, exact: true });
 

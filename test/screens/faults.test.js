@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import {
   addLearner,
   createTestDevice,
+  failStatements,
   getMessageText,
   listSpokenTexts,
   pressControl,
@@ -11,12 +12,6 @@ import {
   startAsLearner,
   tapKeys,
 } from "../support";
-
-function failStatements(adapters, pattern, message) {
-  adapters.sqlite.beforeStatement = (sql) => {
-    if (pattern.test(sql)) throw new Error(message);
-  };
-}
 
 async function startWithUnreadableDatabase() {
   const { adapters, services } = createTestDevice();

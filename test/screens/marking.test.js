@@ -1,6 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { addLearner, fillField, PHONE, pressControl, startAsAdult } from "../support";
+import {
+  addLearner,
+  failStatements,
+  fillField,
+  PHONE,
+  pressControl,
+  startAsAdult,
+} from "../support";
 import { storeAttempt, storeMarkedAttempts, storeWorksheet } from "../support/attempts";
 
 const MARKS_FOR_63 = ["correct", "correct", "partial", "incorrect"];
@@ -17,12 +24,6 @@ async function markAnswers(...labels) {
   for (const [index, label] of labels.entries()) {
     await pressControl(`${label}, question ${index + 1}`, "radio");
   }
-}
-
-function failUpdates({ sqlite }) {
-  sqlite.beforeStatement = (sql) => {
-    if (sql.startsWith("UPDATE")) throw new Error("disk I/O error");
-  };
 }
 
 test("acceptance check 8: 2 correct, 1 partial and 1 incorrect show 63% in the gradebook", async () => {
@@ -64,7 +65,7 @@ test("matches are marked only when the adult accepts them", async () => {
 
 test("a mark that cannot be saved is reported and not shown as chosen", async () => {
   const { adapters } = await startWithAttempt("/marking");
-  failUpdates(adapters);
+  failStatements(adapters, /^UPDATE/);
 
   await markAnswers("Correct");
 
@@ -86,7 +87,7 @@ test("a comment that cannot be saved stays in its field", async () => {
   const { adapters } = await startWithAttempt("/marking");
   await pressControl("Comment on question 3");
   await fillField("Comment", "One letter off");
-  failUpdates(adapters);
+  failStatements(adapters, /^UPDATE/);
 
   await pressControl("Save");
 

@@ -4,6 +4,7 @@ import { mergeRects } from "@/domain/rectangles";
 
 import {
   advanceTime,
+  failStatements,
   getKey,
   getMessageText,
   listSpokenTexts,
@@ -18,9 +19,9 @@ import {
 } from "../support";
 import { ANIMAL_QUESTIONS, storeWorksheet } from "../support/attempts";
 import { getTestRect } from "../support/layout";
+import { tapStepKeys } from "../support/lessons";
 import { selectWithSwitches } from "../support/switches";
 
-const PAST_STEP_THROTTLE_MS = 550;
 const [CAT_QUESTION, DOG_QUESTION] = ANIMAL_QUESTIONS;
 
 function startWorksheet(overrides, options) {
@@ -32,23 +33,10 @@ function startWorksheet(overrides, options) {
   });
 }
 
-async function tapStepKeys(...keys) {
-  for (const key of keys) {
-    await tapKeyNow(key);
-    await advanceTime(PAST_STEP_THROTTLE_MS);
-  }
-}
-
 async function listSubmittedTexts({ services: { grading } }) {
   const queue = await grading.listQueue();
   const attempts = await Promise.all(queue.map(({ id }) => grading.findAttempt(id)));
   return attempts.map(({ answers }) => answers.map(({ text }) => text));
-}
-
-function failWrites({ adapters: { sqlite } }) {
-  sqlite.beforeStatement = (sql) => {
-    if (sql.startsWith('UPDATE "answers"')) throw new Error("disk I/O error");
-  };
 }
 
 test("acceptance check 9: a wrong practice answer allows a retry and adds no gradebook row", async () => {
@@ -195,7 +183,7 @@ test("Talk after Submit returns to Submitted and starts no attempt", async () =>
 
 test("a failed save is shown, and Submit stores its text", async () => {
   const app = await startWorksheet({ questions: [CAT_QUESTION] });
-  failWrites(app);
+  failStatements(app.adapters, /^UPDATE "answers"/);
   await spellText("cat");
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
   app.adapters.sqlite.beforeStatement = null;
@@ -207,7 +195,7 @@ test("a failed save is shown, and Submit stores its text", async () => {
 
 test("a failed Submit does not say Submitted", async () => {
   const app = await startWorksheet({ questions: [CAT_QUESTION] });
-  failWrites(app);
+  failStatements(app.adapters, /^UPDATE "answers"/);
 
   await tapStepKeys("done", "submit");
 
@@ -259,9 +247,7 @@ test("a switch user reads, answers, submits and returns to the Board", async () 
 
 test("an answer that could not be saved survives Talk while the database fails", async () => {
   const { adapters } = await startWorksheet();
-  adapters.sqlite.beforeStatement = () => {
-    throw new Error("disk I/O error");
-  };
+  failStatements(adapters, /./);
   await spellText("ca");
 
   await tapStepKeys("talk", "return");

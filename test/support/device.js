@@ -21,3 +21,10 @@ export async function addLearner(services, { settings, draft, ...profile } = {})
   if (draft) await learners.saveDraft(learner.id, draft);
   return learner;
 }
+
+/** Makes every SQL statement that matches `pattern` fail with `message`. */
+export function failStatements({ sqlite }, pattern, message = "disk I/O error") {
+  sqlite.beforeStatement = (sql) => {
+    if (pattern.test(sql)) throw new Error(message);
+  };
+}

@@ -1,6 +1,5 @@
+import { pressButton } from "../e2e/support/controls";
 import { openLearner, passGate } from "../e2e/support/navigation";
-
-export const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 export async function openWorksheetsTab(page, learnerName) {
   await openLearner(page, learnerName);

@@ -1,3 +1,4 @@
+import { pressTab } from "../../../test/e2e/support/controls";
 import { openLearner, passGate } from "../../../test/e2e/support/navigation";
 import { getKey, spellText, tapKey } from "../../../test/e2e/support/touch";
 
@@ -5,8 +6,6 @@ async function chooseLayout(page, name) {
   if (await getKey(page, "layout").isVisible()) await tapKey(page, "layout");
   await page.getByRole("radio", { name }).tap();
 }
-
-const pressTab = (page, name) => page.getByRole("tab", { name }).click();
 
 export default {
   async "first-run"({ page, capture }) {

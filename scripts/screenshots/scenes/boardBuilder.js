@@ -8,9 +8,8 @@ import {
 } from "../../../test/boards/browser";
 import { buildObf, buildObz } from "../../../test/boards/obfFiles";
 import { PAPER_BOARDS, generateBoardPhoto } from "../../../test/boards/paperBoards";
+import { pressRadio } from "../../../test/e2e/support/controls";
 import { tapKey } from "../../../test/e2e/support/touch";
-
-const pressRadio = (page, name) => page.getByRole("radio", { name, exact: true }).click();
 
 async function scanPaperBoard(page, board) {
   const photoPage = await page.context().newPage();

@@ -1,11 +1,11 @@
 import path from "node:path";
 
 import { storeMarkedAttempts } from "../../../test/e2e/support/attempts";
+import { pressRadio } from "../../../test/e2e/support/controls";
 import { openLearner, passGate } from "../../../test/e2e/support/navigation";
 import { ARTIFACTS_DIRECTORY } from "../../lib/paths";
 
 const pressButton = (page, name) => page.getByRole("button", { name }).first().click();
-const pressRadio = (page, name) => page.getByRole("radio", { name, exact: true }).click();
 
 async function openAdultScreen(page, buttonName) {
   await page.getByRole("tab", { name: "Worksheets" }).click();

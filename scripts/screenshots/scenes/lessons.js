@@ -1,11 +1,10 @@
-import { getCard, openCustomLesson, pressTab, tapStepKey } from "../../../test/e2e/support/lessons";
+import { getButton, pressTab } from "../../../test/e2e/support/controls";
+import { getCard, openCustomLesson, tapStepKey } from "../../../test/e2e/support/lessons";
 import { openLearner, passGate } from "../../../test/e2e/support/navigation";
 import { getKey, spellText, tapKey } from "../../../test/e2e/support/touch";
 
 const LONG_TEXT =
   "The *solar system* has 8 planets, and WATER ON MARS was big news when a rover found signs of it. ";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 export default {
   async list({ page, capture, connectFeed }) {

@@ -1,3 +1,4 @@
+import { pressButton } from "../../../test/e2e/support/controls";
 import { openLearner, passGate } from "../../../test/e2e/support/navigation";
 import {
   chooseLearnerFile,
@@ -5,8 +6,6 @@ import {
   downloadExport,
   openSettingsSection,
 } from "../../../test/e2e/support/transfer";
-
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 async function captureTransfer({ page, capture }, name, suffix) {
   await openLearner(page, name);

@@ -1,3 +1,4 @@
+import { pressButton } from "../../../test/e2e/support/controls";
 import { openLearner } from "../../../test/e2e/support/navigation";
 import {
   buildVoiceFiles,
@@ -14,8 +15,6 @@ async function connectVoiceFeed(connectFeed) {
   await voiceBuild;
   return connectFeed({ voiceDirectory });
 }
-
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 const scrollToHeading = (page, name) =>
   page.getByRole("heading", { name }).evaluate((heading) => {

@@ -1,11 +1,11 @@
 import { Buffer } from "node:buffer";
 
+import { pressButton } from "../../../test/e2e/support/controls";
 import { passGate } from "../../../test/e2e/support/navigation";
 import {
   chooseFile,
   openNewWorksheet,
   openWorksheetsTab,
-  pressButton,
   renderPaperPage,
 } from "../../../test/worksheets/browser";
 import { createPdf } from "../../../test/worksheets/pdfFiles";

@@ -1,11 +1,10 @@
 import { setTimeout as delay } from "node:timers/promises";
 
+import { pressTab } from "./controls";
 import { getKey, tapKey } from "./touch";
 
 // A player drops a forward key within 500 ms of the last one.
 const STEP_INTERVAL_MS = 550;
-
-export const pressTab = (page, name) => page.getByRole("tab", { name }).click();
 
 /** Locates the card of the lesson or round whose title begins with `title`. */
 export const getCard = (page, title) => page.getByRole("button", { name: new RegExp(`^${title}`) });

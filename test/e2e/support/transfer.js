@@ -1,8 +1,7 @@
 import fs from "node:fs/promises";
 
+import { getButton } from "./controls";
 import { passGate } from "./navigation";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 /** Goes from the open learner's Board to the section of Settings called `name`. */
 export async function openSettingsSection(page, name) {
