@@ -356,3 +356,10 @@ test("an instruction between questions is not joined to the question above it", 
   expect(questions.map(({ prompt }) => prompt)).toEqual(["A ____ moos.", "Cats bark."]);
   expect(passage).toBe("(2) Circle T or F");
 });
+
+test("the line above a list of words is the title, not the start of the first word's line", () => {
+  expect(parseLines("Spelling test week 4", "because", "friend")).toMatchObject({
+    title: "Spelling test week 4",
+    passage: "because\nfriend",
+  });
+});

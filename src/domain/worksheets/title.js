@@ -13,7 +13,7 @@ function isTitleCase(text) {
   return longWords.length > 0 && !longWords.some(startsLowercase);
 }
 
-function isTitle([line, nextLine], hasMarkedQuestions) {
+function isTitle([line, nextLine, thirdLine], hasMarkedQuestions) {
   const { kind, text } = line;
   if (text.length > MAX_TITLE_LENGTH || kind === "question") return false;
   if (TITLE_LABEL.test(text) || text.startsWith("##")) return true;
@@ -23,7 +23,10 @@ function isTitle([line, nextLine], hasMarkedQuestions) {
   if (/[.,]$/.test(text) || /^questions:?$/i.test(text)) return false;
   if (isTitleCase(text)) return true;
   if (nextLine.kind === "text" && startsLowercase(nextLine.text)) {
-    return countWords(text) <= 3 && !startsLowercase(text);
+    const precedesWordList = [nextLine, thirdLine].every(
+      (item) => countWords(item?.text ?? "") === 1,
+    );
+    return (precedesWordList || countWords(text) <= 3) && !startsLowercase(text);
   }
   if (startsWithInstruction(text)) return hasMarkedQuestions && !text.endsWith(":");
   const standsAlone = nextLine.followsEmptyLine || nextLine.kind !== "text";
