@@ -360,6 +360,6 @@ test("an instruction between questions is not joined to the question above it", 
 test("the line above a list of words is the title, not the start of the first word's line", () => {
   expect(parseLines("Spelling test week 4", "because", "friend")).toMatchObject({
     title: "Spelling test week 4",
-    passage: "because\nfriend",
+    questions: [{ prompt: "because" }, { prompt: "friend" }],
   });
 });
