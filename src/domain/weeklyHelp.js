@@ -16,7 +16,7 @@ export function getFirstWeekStart(now) {
  * Counts, for each recent week from the oldest, the finished lessons at each support level and the
  * practice items with and without a hint. A lesson with no answers shows nothing about support, and
  * is left out.
- * @param {{ kind: "lesson" | "round", finishedAt: string, support?: string, answeredCount?: number, helped?: number }[]} activities
+ * @param {{ kind: "lesson" | "round", finishedAt: string, support?: string, answeredCount?: number, correct?: number, helped?: number }[]} activities
  */
 export function summarizeWeeks(activities, now) {
   const firstStart = getFirstWeekStart(now);
@@ -24,14 +24,15 @@ export function summarizeWeeks(activities, now) {
     start: addWeeks(firstStart, index),
     counts: { none: 0, low: 0, high: 0, unhinted: 0, hinted: 0 },
   }));
-  for (const { kind, finishedAt, support, answeredCount, helped } of activities) {
+  for (const { kind, finishedAt, support, answeredCount, correct, helped } of activities) {
     const week = weeks[differenceInCalendarWeeks(new Date(finishedAt), firstStart, WEEK_OPTIONS)];
     if (!week || answeredCount === 0) continue;
     if (kind === "lesson") {
       week.counts[support] += 1;
     } else {
       week.counts.hinted += helped;
-      week.counts.unhinted += ROUND_LENGTH - helped;
+      // A skipped item is not work without a hint.
+      week.counts.unhinted += Math.min(correct, ROUND_LENGTH - helped);
     }
   }
   return weeks;
