@@ -102,7 +102,7 @@ test("the learner can speak from the cover without closing the adult's edit", as
 test("a system sheet does not lock the gate", async () => {
   const { stores, services } = await startAsAdult({ url: "/settings" });
 
-  await services.systemSheets.present(async () => sendToBackground(stores));
+  await act(() => services.systemSheets.present(async () => sendToBackground(stores)));
 
   expect(queryGateCover()).toBeNull();
 });
