@@ -4,7 +4,7 @@ import { expect, getKey, passGate, spellText, tapKey, test } from "./support";
 import { pressButton, pressTab } from "./support/controls";
 import { getCard } from "./support/lessons";
 import { chooseLearnerFile, deleteOpenLearner, downloadExport } from "./support/transfer";
-import { buildVoiceFiles, downloadAndChooseVoice, getVoiceDirectory } from "./support/voices";
+import { downloadAndChooseVoice } from "./support/voices";
 
 const LEARNER_NAME = "Wilhelmina";
 const ASSET_PATH_PATTERN = /^\/(favicon\.\w+|(_expo\/static|assets|ocr)\/[^?]+)?$/;
@@ -12,11 +12,7 @@ const ASSET_PATH_PATTERN = /^\/(favicon\.\w+|(_expo\/static|assets|ocr)\/[^?]+)?
 const STANDARD_HEADER_PATTERN =
   /^(accept(-.+)?|cache-control|connection|host|if-none-match|pragma|referer|sec-.+|user-agent)$/;
 
-const voiceDirectory = getVoiceDirectory("e2e");
-
-test.use({ voiceDirectory });
-
-test.beforeAll(() => buildVoiceFiles(voiceDirectory, ["zoe"]));
+test.use({ feedVoiceId: "zoe" });
 
 async function addLearnerAndSpeak(page) {
   await page.goto("/");

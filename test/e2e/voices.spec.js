@@ -1,18 +1,8 @@
 import { measureWav } from "../measureWav";
 import { expect, getKey, openLearner, spellText, tapKey, test } from "./support";
-import {
-  buildVoiceFiles,
-  downloadAndChooseVoice,
-  getVoiceDirectory,
-  openVoiceSettings,
-  waitForAudio,
-} from "./support/voices";
+import { downloadAndChooseVoice, openVoiceSettings, waitForAudio } from "./support/voices";
 
-const voiceDirectory = getVoiceDirectory("e2e");
-
-test.use({ voiceDirectory });
-
-test.beforeAll(() => buildVoiceFiles(voiceDirectory, ["zoe"]));
+test.use({ feedVoiceId: "zoe" });
 
 const listCacheFiles = (page) =>
   page.evaluate(() => window.preview.files.listNames("file:///cache"));

@@ -1,16 +1,20 @@
 import { test as baseTest } from "@playwright/test";
 
 import { routeFeed, startTemporaryFeed } from "./temporaryFeed";
+import { buildVoiceFiles, getVoiceDirectory } from "./voices";
 
 // With a cold cache, `go run` first compiles the server.
 const FEED_START_TIMEOUT_MS = 300_000;
 
 export const test = baseTest.extend({
-  /** Voice files for the feed to offer: `test.use({ voiceDirectory })` at the top of a file. */
-  voiceDirectory: [null, { scope: "worker", option: true }],
+  /** A voice for the feed to offer: `test.use({ feedVoiceId })` at the top of a file. */
+  feedVoiceId: [null, { scope: "worker", option: true }],
 
   temporaryFeed: [
-    async ({ voiceDirectory }, use) => {
+    async ({ feedVoiceId }, use, { parallelIndex }) => {
+      // Workers run at the same time, so each builds into its own directory.
+      const voiceDirectory = feedVoiceId && getVoiceDirectory(`worker-${parallelIndex}`);
+      if (feedVoiceId) await buildVoiceFiles(voiceDirectory, [feedVoiceId]);
       const feed = await startTemporaryFeed({ voiceDirectory });
       await use(feed);
       await feed.stop();
