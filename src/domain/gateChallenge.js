@@ -1,5 +1,6 @@
 export const GATE_HOLD_MS = 2000;
 export const GATE_IDLE_TIMEOUT_MS = 5 * 60 * 1000;
+export const GATE_SUM_TIMEOUT_MS = 15 * 1000;
 
 /**
  * Creates the parent gate's sum: a two-digit and a one-digit number, with a total below 100.

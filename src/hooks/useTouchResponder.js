@@ -30,8 +30,9 @@ function createResponderProps(stores) {
 }
 
 /**
- * Props for the one View that covers the whole app and routes touches to keys. `Pressable` follows
- * a single finger, so with it a resting palm would block every key.
+ * Props for a View that covers the window and routes touches to keys and to the screen switch: the
+ * app's root, and each sheet, because a Modal stops touches from bubbling. `Pressable` follows a
+ * single finger, so with it a resting palm would block every key.
  */
 export function useTouchResponder() {
   const stores = useStores();

@@ -1,6 +1,11 @@
 import { createStore } from "zustand/vanilla";
 
-import { appendLabel, deleteLastCharacter, MAX_MESSAGE_LENGTH } from "@/domain/message";
+import {
+  appendLabel,
+  deleteLastCharacter,
+  isSingleCharacter,
+  MAX_MESSAGE_LENGTH,
+} from "@/domain/message";
 
 /**
  * The text of one message or answer. Its edit actions return "applied", "unchanged", "rejected" or
@@ -12,7 +17,18 @@ import { appendLabel, deleteLastCharacter, MAX_MESSAGE_LENGTH } from "@/domain/m
  * @param {(state: { text: string, clearedText: string }) => void} [options.onChange]
  */
 export function createComposerStore({ text = "", clearedText = "", reviewEdit, onChange } = {}) {
+  // A finger that slips from Clear to a neighboring key types one character. Removing that
+  // character offers Undo of this text again.
+  let suspendedClearedText = "";
+
   return createStore((set, get) => {
+    function suspendUndo(nextText) {
+      const current = get();
+      const isFirstCharacter = current.text === "" && isSingleCharacter(nextText);
+      const isUndo = nextText === current.clearedText;
+      suspendedClearedText = isFirstCharacter && !isUndo ? current.clearedText : "";
+    }
+
     function applyEdit(nextText, nextClearedText = "") {
       if (get().isLocked || nextText === get().text) return "unchanged";
       if (nextText.length > MAX_MESSAGE_LENGTH) return "tooLong";
@@ -20,7 +36,9 @@ export function createComposerStore({ text = "", clearedText = "", reviewEdit, o
         get().signalRejection();
         return "rejected";
       }
-      const nextState = { text: nextText, clearedText: nextClearedText };
+      const resumedClearedText = nextText === "" ? suspendedClearedText : "";
+      const nextState = { text: nextText, clearedText: resumedClearedText || nextClearedText };
+      suspendUndo(nextText);
       set(nextState);
       onChange?.(nextState);
       return "applied";
@@ -53,7 +71,10 @@ export function createComposerStore({ text = "", clearedText = "", reviewEdit, o
       },
 
       /** Sets the text for a new question, without `reviewEdit` or `onChange`. */
-      resetText: (nextText = "") => set({ text: nextText, clearedText: "" }),
+      resetText(nextText = "") {
+        suspendedClearedText = "";
+        set({ text: nextText, clearedText: "" });
+      },
     };
   });
 }

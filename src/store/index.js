@@ -1,4 +1,5 @@
 import { createBoardReviewStore } from "./boardReview.store";
+import { createBounceFilter } from "./bounceFilter";
 import { createGateStore } from "./gate.store";
 import { connectKeyboard } from "./keyboardInput";
 import { createKeyInputStore } from "./keyInput.store";
@@ -15,6 +16,7 @@ export function createStores(services) {
   const toast = createToastStore();
   const session = createSessionStore(services, toast);
   const keyInput = createKeyInputStore(services, session);
+  const gate = createGateStore(services);
   const scanner = createScannerStore(services, { session, keyInput, toast });
   connectKeyboard(services, { session, keyInput, scanner });
   const pronunciations = createPronunciationStore(services, session);
@@ -26,8 +28,9 @@ export function createStores(services) {
     pronunciations,
     voices: createVoiceStore(services),
     boardReview: createBoardReviewStore(),
-    gate: createGateStore(services),
+    gate,
     keyInput,
+    bounceFilter: createBounceFilter({ session, gate, keyInput }),
     scanner,
     startup: createStartupStore(services, { session, toast }),
   };

@@ -6,7 +6,8 @@
  * @property {() => void} onSelect
  * @property {() => import("@/domain/keyAcceptance").Rect | undefined} [getRect] In the window.
  * @property {string} [scanGroup] See `groupIntoScanRows`.
- * @property {boolean} [isScanOnly] A button, which handles its own touches.
+ * @property {boolean} [isScanOnly] A button, which handles its own touches unless another finger
+ *   is down.
  * @property {boolean} [isSwitch] A switch, whose selection drives the scan.
  */
 

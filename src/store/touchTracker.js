@@ -14,6 +14,7 @@ function getPoint(touch) {
  */
 export function createTouchTracker(stores, getWindowWidth) {
   const keyInput = stores.keyInput.getState();
+  const { bounceFilter } = stores;
   const getHoldMs = () => stores.session.getState().settings.holdMs;
   const fingersById = new Map();
 
@@ -23,11 +24,26 @@ export function createTouchTracker(stores, getWindowWidth) {
     if (isScreenSwitchActive) {
       return { target: getSwitchTarget({ isFirst: point.x < getWindowWidth() / 2 }) };
     }
+    return findTargetHit(point, (target) => !target.isScanOnly);
+  }
+
+  function findTargetHit(point, isCandidate) {
     for (const target of keyInput.getActiveScope()?.listTargets() ?? []) {
-      const rect = !target.isScanOnly && target.getRect();
+      const rect = isCandidate(target) && target.getRect();
       if (rect && containsPoint(rect, point)) return { target, rect };
     }
     return null;
+  }
+
+  // While another finger is down, a button's touches come here and not to its `Pressable`.
+  function findButtonHit(point) {
+    return findTargetHit(point, (target) => target.isScanOnly);
+  }
+
+  function pressButton({ target, rect }, point, timestampMs) {
+    if (findButtonHit(point)?.target !== target) return;
+    const press = { buttonId: target.id, point, rect, timestampMs };
+    if (bounceFilter.acceptButtonPress(press)) target.onSelect();
   }
 
   function dispatchToKey(hit, finger, phase, timestampMs) {
@@ -61,6 +77,11 @@ export function createTouchTracker(stores, getWindowWidth) {
   function enterKey(finger, timestampMs) {
     clearTimeout(finger.holdTimer);
     Object.assign(finger, { hit: findHit(finger.point), enteredAtMs: timestampMs });
+    const rect = finger.hit?.rect;
+    if (rect && bounceFilter.isButtonBounce(finger.point, rect, timestampMs)) {
+      Object.assign(finger, { isButtonBounce: true, hasSelected: true });
+      return;
+    }
     if (finger.hit) dispatchToKey(finger.hit, finger, "down", timestampMs);
     if (getHoldMs() === 0) return;
     if (finger.hit) finger.holdTimer = setTimeout(() => completeHold(finger), getHoldMs());
@@ -83,6 +104,7 @@ export function createTouchTracker(stores, getWindowWidth) {
 
     /** Observes a touch that a button or scroll view may handle. */
     observeTouch(touch, timestampMs) {
+      bounceFilter.recordTouchStart(timestampMs);
       if (!shouldHandleTouch(touch)) keyInput.recordButtonTouch(getPoint(touch), timestampMs);
     },
 
@@ -96,9 +118,12 @@ export function createTouchTracker(stores, getWindowWidth) {
         startedAtMs: timestampMs,
         scope,
         hasSelected: false,
+        isButtonBounce: false,
       };
       fingersById.set(touch.identifier, finger);
+      bounceFilter.recordTouchStart(timestampMs);
       enterKey(finger, timestampMs);
+      if (!finger.hit) finger.buttonHit = findButtonHit(finger.point);
     },
 
     /** With a hold time, a finger that slides to another key starts its hold again there. */
@@ -118,9 +143,13 @@ export function createTouchTracker(stores, getWindowWidth) {
       releaseFinger(touch.identifier);
       if (!finger) return false;
       const hasScopeChanged = finger.scope !== keyInput.getActiveScope();
-      const hit = finger.hit && !finger.hasSelected && !hasScopeChanged && findHit(getPoint(touch));
+      const point = getPoint(touch);
+      const hit = finger.hit && !finger.hasSelected && !hasScopeChanged && findHit(point);
       if (hit) dispatchToKey(hit, finger, "up", timestampMs);
-      return hasScopeChanged || (Boolean(hit) && finger.hasSelected);
+      if (finger.hasSelected)
+        bounceFilter.recordKeyRelease(point, timestampMs, finger.isButtonBounce);
+      else if (finger.buttonHit) pressButton(finger.buttonHit, point, timestampMs);
+      return hasScopeChanged || Boolean(finger.buttonHit) || (Boolean(hit) && finger.hasSelected);
     },
 
     cancelTouches: () => [...fingersById.keys()].forEach(releaseFinger),

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -6,7 +6,8 @@ import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/Flex";
 import { IconSquare } from "@/components/ui/Icon";
 import { Sheet } from "@/components/ui/Sheet";
-import { createGateChallenge } from "@/domain/gateChallenge";
+import { createGateChallenge, GATE_SUM_TIMEOUT_MS } from "@/domain/gateChallenge";
+import { useLatestCallback } from "@/hooks/useLatestCallback";
 import { useScreenSize } from "@/hooks/useScreenSize";
 import { useColors, useStyles } from "@/hooks/useTheme";
 import { t } from "@/i18n";
@@ -16,14 +17,24 @@ import { NumberPad } from "./NumberPad";
 
 const MAX_DIGIT_COUNT = 2;
 
-/** The sum of the parent gate. A wrong answer gives a new sum. */
-export function GateSheet({ onSolve, onCancel }) {
+/**
+ * The sum of the parent gate. A wrong answer gives a new sum. `closesWhenIdle` cancels it after a
+ * timeout without input, because a learner's resting hand can open it and scanning cannot close it.
+ */
+export function GateSheet({ closesWhenIdle, onSolve, onCancel }) {
   const styles = useStyles(createStyles);
   const colors = useColors();
   const { isShort } = useScreenSize();
   const [challenge, setChallenge] = useState(() => createGateChallenge());
   const [answer, setAnswer] = useState("");
   const [wasWrong, setWasWrong] = useState(false);
+  const cancelLatest = useLatestCallback(onCancel);
+
+  useEffect(() => {
+    if (!closesWhenIdle) return undefined;
+    const timer = setTimeout(cancelLatest, GATE_SUM_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [closesWhenIdle, cancelLatest, answer, challenge]);
 
   function submitAnswer() {
     if (Number(answer) === challenge.total) return onSolve();

@@ -12,10 +12,10 @@ import { HoldTarget } from "./HoldTarget";
 export function GatedTouchable({ onPress, ...touchableProps }) {
   const isUnlocked = useAppStore("gate", (gate) => gate.isUnlocked);
   const unlock = useAppStore("gate", (gate) => gate.unlock);
-  const [isAsking, setIsAsking] = useState(false);
+  const [hold, setHold] = useState(null);
 
   function handleSolve() {
-    setIsAsking(false);
+    setHold(null);
     unlock();
     onPress();
   }
@@ -23,8 +23,14 @@ export function GatedTouchable({ onPress, ...touchableProps }) {
   if (isUnlocked) return <Touchable {...touchableProps} onPress={() => onPress()} />;
   return (
     <>
-      <HoldTarget {...touchableProps} onHold={() => setIsAsking(true)} />
-      {isAsking && <GateSheet onSolve={handleSolve} onCancel={() => setIsAsking(false)} />}
+      <HoldTarget {...touchableProps} onHold={setHold} />
+      {hold && (
+        <GateSheet
+          closesWhenIdle={hold.isTouch}
+          onSolve={handleSolve}
+          onCancel={() => setHold(null)}
+        />
+      )}
     </>
   );
 }

@@ -43,7 +43,10 @@ function HoldRing() {
   );
 }
 
-/** Calls `onHold` after a 2 s hold, or at once when a screen reader or keyboard activates it. */
+/**
+ * Calls `onHold({ isTouch })` after a 2 s hold, or at once when a screen reader or keyboard
+ * activates it.
+ */
 export function HoldTarget({ onHold, children, ...touchableProps }) {
   const { showToast } = useToast();
   const [isHolding, setIsHolding] = useState(false);
@@ -55,9 +58,10 @@ export function HoldTarget({ onHold, children, ...touchableProps }) {
   }
 
   function completeHold() {
+    const isTouch = isTouchPress.current;
     isTouchPress.current = false;
     setIsHolding(false);
-    onHold();
+    onHold({ isTouch });
   }
 
   function endHold(event) {
@@ -68,7 +72,7 @@ export function HoldTarget({ onHold, children, ...touchableProps }) {
 
   function handleShortPress() {
     if (isTouchPress.current) showToast(t("gate.holdHint"), { tone: "info" });
-    else onHold();
+    else onHold({ isTouch: false });
     isTouchPress.current = false;
   }
 

@@ -2,8 +2,10 @@ import { createContext, useContext } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 
 import { useAppStore } from "@/hooks/useApp";
+import { useFilteredPress } from "@/hooks/useFilteredPress";
 import { useScreenSize } from "@/hooks/useScreenSize";
 import { useStyles } from "@/hooks/useTheme";
+import { useTouchResponder } from "@/hooks/useTouchResponder";
 import { t } from "@/i18n";
 import { MAX_FONT_SCALE, RADII, SPACING } from "@/theme/tokens";
 
@@ -37,6 +39,8 @@ export function Sheet(props) {
   const insetStyle = { marginTop: insets.top, marginBottom: insets.bottom };
   const isScreenSwitchActive = useAppStore("scanner", (scanner) => scanner.isScreenSwitchActive);
   const closesOutside = !actions && !isTitleHidden && !isScreenSwitchActive;
+  const closeOnPress = useFilteredPress(onClose);
+  const responderProps = useTouchResponder();
 
   if (isHidden) return null;
   return (
@@ -50,12 +54,12 @@ export function Sheet(props) {
     >
       <KeyScope kind={props.isForAdults ? "adult" : "sheet"}>
         <MaxFontScaleContext value={MAX_FONT_SCALE}>
-          <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <KeyboardAvoidingView behavior="padding" style={styles.scrim} {...responderProps}>
             {closesOutside && (
               <Pressable
                 aria-hidden
                 tabIndex={-1}
-                onPress={onClose}
+                onPress={closeOnPress}
                 style={StyleSheet.absoluteFill}
               />
             )}

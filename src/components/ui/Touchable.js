@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet } from "react-native";
 
+import { useFilteredPress } from "@/hooks/useFilteredPress";
 import { useScanTarget } from "@/hooks/useKeyTarget";
 import { useSwitchAwarePress } from "@/hooks/useSwitchAwarePress";
 import { DISABLED_OPACITY, PRESSED_OPACITY } from "@/theme/tokens";
@@ -9,6 +10,7 @@ export function Touchable({ label, role = "button", isDisabled, style, ...pressa
   const onSelect = pressableProps.onPress;
   const { viewRef, scanStyle } = useScanTarget({ label, role, isDisabled, onSelect });
   const pressProps = useSwitchAwarePress(pressableProps);
+  const onPress = useFilteredPress(pressProps.onPress, viewRef);
   return (
     <Pressable
       ref={viewRef}
@@ -17,6 +19,7 @@ export function Touchable({ label, role = "button", isDisabled, style, ...pressa
       disabled={isDisabled}
       {...pressableProps}
       {...pressProps}
+      onPress={onPress}
       style={({ pressed }) => [
         style,
         scanStyle,
