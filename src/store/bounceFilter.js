@@ -2,7 +2,7 @@ import { containsPoint } from "@/domain/keyAcceptance";
 
 // Shorter than the reaction time to a control that has just appeared.
 const MAX_BOUNCE_INTERVAL_MS = 300;
-const MAX_BOUNCE_DISTANCE_PX = 40;
+const MAX_BOUNCE_DISTANCE_PX = 24;
 
 const isWithinInterval = (elapsedMs, intervalMs) => elapsedMs >= 0 && elapsedMs < intervalMs;
 

@@ -9,6 +9,8 @@ const FIXED_KEY_ID = /^key-([A-Z]|speak|backspace|space|clear|quick-.*)$/;
 
 const getRefreshButton = (page) => page.getByRole("button", { name: "Refresh" });
 const getBanner = (page) => page.getByText("You’re offline.");
+// Tap Guard would drop a second click within 300 ms, but it does not filter the Enter key.
+const pressRefresh = (page) => getRefreshButton(page).press("Enter");
 
 test("acceptance check 4: Refresh downloads tiers 1-3, and offline they remain", async ({
   page,
@@ -18,14 +20,14 @@ test("acceptance check 4: Refresh downloads tiers 1-3, and offline they remain",
   await pressTab(page, "Lessons");
   await expect(page.getByText("New lessons every day")).toBeVisible();
 
-  await getRefreshButton(page).click();
+  await pressRefresh(page);
   await expect(page.getByRole("heading", { name: "Today", exact: true })).toBeVisible();
   const cards = getCard(page, ".*Tier \\d. New");
   for (const tier of [1, 2, 3]) await expect(cards.nth(tier - 1)).toContainText(`Tier ${tier}`);
   const firstCardText = await cards.first().textContent();
 
   feedServer.disconnect();
-  await getRefreshButton(page).click();
+  await pressRefresh(page);
   await expect(getBanner(page)).toBeVisible();
   await expect(cards.first()).toHaveText(firstCardText);
 });
@@ -50,14 +52,14 @@ test("each kind of failed response shows the banner and deletes nothing", async 
     await test.step(name, async () => {
       await page.clock.setSystemTime(new Date(2020, 0, 1, 12));
       respond = sendOldLessons;
-      await getRefreshButton(page).click();
+      await pressRefresh(page);
       await expect(getCard(page, "The Cat")).toBeVisible();
       await expect(getBanner(page)).toBeHidden();
       await expect(getRefreshButton(page)).not.toHaveAttribute("aria-busy", "true");
 
       await page.clock.setSystemTime(new Date(2020, 5, 1, 12));
       respond = sendFailure;
-      await getRefreshButton(page).click();
+      await pressRefresh(page);
       await expect(getBanner(page)).toBeVisible();
       await page.getByRole("radio", { name: "Tier 1" }).click();
       await expect(getCard(page, "Why Bees Dance")).toBeHidden();
