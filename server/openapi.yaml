@@ -129,6 +129,7 @@ components:
         steps:
           type: array
           minItems: 1
+          maxItems: 200
           items: { $ref: "#/components/schemas/LessonStep" }
     LessonStep:
       type: object

@@ -11,7 +11,7 @@ export function useGateLocking() {
   const isAdultRoute = useSegments()[0] === "(adult)";
 
   useEffect(() => {
-    if (!isAdultRoute) gate.getState().lock();
+    gate.getState().handleRouteChange(isAdultRoute);
   }, [gate, isAdultRoute, pathname]);
 
   useEffect(() => {

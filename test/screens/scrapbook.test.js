@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
+  advanceTime,
   answerGateSum,
   fillField,
   getMessageText,
@@ -122,4 +123,16 @@ test("Undo restores both entries after a double tap on Delete", async () => {
   await pressControl("Undo");
 
   expect(await services.scrapbook.listEntries(learner.id)).toHaveLength(2);
+});
+
+test("the gate locks a minute after a delete, even while the screen is in use", async () => {
+  await startWithEntries("CAT");
+  await passGate("Delete");
+  await pressControl("Undo");
+
+  await advanceTime(40_000);
+  await fillField("Search the Scrapbook", "cat");
+  await advanceTime(20_000);
+
+  expect(screen.queryByText("Unlocked for adults.")).toBeNull();
 });
