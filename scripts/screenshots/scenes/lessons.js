@@ -14,6 +14,10 @@ export default {
     await getButton(page, "Get today’s lessons").waitFor();
     await capture("lessons-empty");
     await getButton(page, "Refresh").click();
+    await passGate(page, page.getByRole("button", { name: /^Preview / }).first());
+    await page.getByText("Nothing is recorded.").waitFor();
+    await capture("lesson-preview");
+    await getButton(page, "Go back").click();
     await getCard(page, ".*Tier 2").first().click();
     await getKey(page, "read-aloud").waitFor();
     await capture("lesson-daily-read");

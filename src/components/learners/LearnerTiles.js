@@ -13,9 +13,13 @@ import { RADII, SPACING } from "@/theme/tokens";
 
 import { Avatar } from "./Avatar";
 
+// At the title size, a longer name breaks inside a word or stretches its row of tiles.
+const MAX_TITLE_SIZE_LENGTH = 20;
+
 export function LearnerTile({ learner, onPress }) {
   const styles = useStyles(createStyles);
   const { isPhone } = useScreenSize();
+  const hasSmallName = isPhone || learner.name.length > MAX_TITLE_SIZE_LENGTH;
   return (
     <Card
       label={learner.name}
@@ -24,7 +28,7 @@ export function LearnerTile({ learner, onPress }) {
       style={[styles.tile, !isPhone && styles.largeTile]}
     >
       <Avatar learner={learner} size={isPhone ? 80 : 112} />
-      <AppText variant={isPhone ? "heading" : "title"} isCentered style={styles.name}>
+      <AppText variant={hasSmallName ? "heading" : "title"} isCentered style={styles.name}>
         {learner.name}
       </AppText>
     </Card>
