@@ -52,7 +52,7 @@ async function downloadVoiceAndReadLicense(page) {
 }
 
 async function exportDeleteAndImport(page) {
-  await pressButton(page, "Export and import");
+  await pressButton(page, "Export, import, delete");
   const exportBytes = await downloadExport(page);
   await deleteOpenLearner(page, LEARNER_NAME);
   await expect(page.getByText(`${LEARNER_NAME} was deleted`)).toBeVisible();

@@ -18,7 +18,7 @@ import { addSampleLearner } from "../transfer/sampleLearner";
 const SECTION_URL = "/settings?section=transfer";
 const CONFIRMATION_LABEL = "Type the learner’s name to confirm";
 
-/** Opens Export and import for a Sam who has work in every table. */
+/** Opens Export, import, delete for a Sam who has work in every table. */
 async function openTransferSettings(learnerOptions) {
   const device = createTestDevice();
   const learner = await addSampleLearner(device, learnerOptions);

@@ -9,7 +9,7 @@ import {
 
 async function captureTransfer({ page, capture }, name, suffix) {
   await openLearner(page, name);
-  await openSettingsSection(page, "Export and import");
+  await openSettingsSection(page, "Export, import, delete");
   await capture(`transfer-settings${suffix}`);
   const exportBytes = await downloadExport(page);
   await page.getByText(/^Last export/).waitFor();
@@ -61,7 +61,7 @@ export default {
 
   async deleted({ page, capture }) {
     await openLearner(page, "Sam");
-    await openSettingsSection(page, "Export and import");
+    await openSettingsSection(page, "Export, import, delete");
     await deleteOpenLearner(page, "Sam");
     await page.getByText("Sam was deleted").waitFor();
     await capture("transfer-deleted");
