@@ -40,7 +40,7 @@ function renderLesson({ title, steps }) {
     <Screen
       header={<ScreenHeader icon="book" accent="lessons" title={title} subtitle={subtitle} />}
     >
-      <ScrollBody>
+      <ScrollBody tabIndex={0}>
         {steps.map((step, index) => (
           <StepPreview key={step.id} step={step} number={index + 1} />
         ))}
