@@ -1,3 +1,5 @@
+const os = require("node:os");
+
 const expoPreset = require("jest-expo/jest-preset");
 
 // Name prefixes of the packages that ship untranspiled source or only ES modules.
@@ -34,4 +36,6 @@ module.exports = {
   ],
   // With a cold cache, the first screen test of a file also transforms every route.
   testTimeout: 120_000,
+  // By default one core stays idle, which on two cores doubles the time.
+  maxWorkers: Math.min(4, os.availableParallelism()),
 };

@@ -10,6 +10,7 @@ export default defineConfig({
   outputDir: "artifacts/playwright",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {

@@ -25,5 +25,8 @@ export async function seedDatabase(adapters, seedName) {
   }
   const services = createServices(adapters);
   const existingLearners = await services.learners.listLearners();
-  if (existingLearners.length === 0) await SEEDS[seedName](services);
+  if (existingLearners.length > 0) return;
+  // This connection only seeds, so its hundreds of commits need not each reach the disk.
+  await services.database.exec("PRAGMA synchronous = OFF");
+  await SEEDS[seedName](services);
 }
