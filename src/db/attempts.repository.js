@@ -59,7 +59,7 @@ export function listQueuedAttempts(executor, timestamp) {
   return executor.getAll(
     `SELECT ${SUMMARY_COLUMNS}, learnerId, learners.name AS learnerName
      FROM attempts JOIN learners ON learners.id = learnerId
-     WHERE mode = 'graded' AND state <> 'in_progress' AND coalesce(markedAt, voidedAt, ?1) >= ?1
+     WHERE mode = 'graded' AND state <> 'in_progress' AND coalesce(markedAt, voidedAt, '9999') >= ?
      ${NEWEST_FIRST}`,
     [timestamp],
   );

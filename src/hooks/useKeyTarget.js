@@ -48,7 +48,12 @@ export function useKeyTarget({ isDisabled = false, ...options }) {
     ...options,
     isEnabled: !isDisabled,
   });
-  const isHighlighted = useAppStore("keyInput", (state) => state.highlightedKeyId === id);
+  const scope = useContext(KeyScopeContext);
+  // A covered screen may have a key with the same id, which must not render.
+  const isHighlighted = useAppStore(
+    "keyInput",
+    (state) => state.highlightedKeyId === id && state.scopes.at(-1) === scope,
+  );
   const isHeld = useAppStore("keyInput", (state) => state.heldKeyIds.includes(id));
   const activate = isDisabled ? undefined : () => keyInput.getState().activateTarget(target);
 

@@ -87,6 +87,7 @@ export default function BoardListScreen() {
         {(ownBoards) => (
           <CardGrid
             minCardWidth={240}
+            initialNumToRender={3}
             sections={listSections(ownBoards)}
             renderItem={renderItem}
             ListHeaderComponent={<ListHeader learner={learner} isEmpty={ownBoards.length === 0} />}

@@ -95,6 +95,7 @@ export function EntryList({ entries, onDelete }) {
       <CardGrid
         sections={[{ items: matchingEntries }]}
         minCardWidth={330}
+        initialNumToRender={4}
         renderItem={(entry) => (
           <EntryCard
             entry={entry}

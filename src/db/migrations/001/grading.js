@@ -25,6 +25,9 @@ CREATE TABLE attempts (
 ) STRICT;
 CREATE INDEX attempts_by_learner ON attempts (learnerId, historyId);
 CREATE INDEX attempts_by_worksheet ON attempts (worksheetId);
+-- For the marking queue. '9999' sorts an attempt that is still waiting after every timestamp.
+CREATE INDEX attempts_by_settled_time ON attempts (coalesce(markedAt, voidedAt, '9999'))
+  WHERE mode = 'graded' AND state <> 'in_progress';
 CREATE UNIQUE INDEX attempts_in_progress ON attempts (worksheetId) WHERE state = 'in_progress';
 
 CREATE TABLE answers (
