@@ -55,7 +55,7 @@ func writeLessonFile(t *testing.T, key string) string {
 }
 
 func TestTwoServersStartedTogetherPublishThreeLessonsADay(t *testing.T) {
-	setEnvironment(t, testutil.CreateMigratedSchema(t))
+	setEnvironment(t, testutil.CreateMigratedDatabase(t))
 	require.NoError(t, runFeed(t, "import-lessons", shippedLibrary))
 
 	for _, logs := range []*testutil.LogBuffer{startServe(t), startServe(t)} {
@@ -75,7 +75,7 @@ func TestTwoServersStartedTogetherPublishThreeLessonsADay(t *testing.T) {
 }
 
 func TestServeStartsWhileTheDatabaseIsDown(t *testing.T) {
-	proxy := testutil.StartDatabaseProxy(t, testutil.CreateSchema(t))
+	proxy := testutil.StartDatabaseProxy(t, testutil.CreateDatabase(t))
 	proxy.SetMode(testutil.ProxyClose)
 	setEnvironment(t, proxy.URL)
 
@@ -93,7 +93,7 @@ func TestMigrateCreatesAMissingDatabaseAndCanBeRepeated(t *testing.T) {
 }
 
 func TestImportLessonsSavesNothingWhenOneFileIsInvalid(t *testing.T) {
-	store := setEnvironment(t, testutil.CreateMigratedSchema(t))
+	store := setEnvironment(t, testutil.CreateMigratedDatabase(t))
 	directory := testutil.WriteFiles(t, map[string]string{
 		"ants.yaml": "title: A\ntier: 1\nsteps:\n  - read: a\n",
 		"bees.yaml": "title: B\ntier: 9\nsteps:\n  - read: b\n",
@@ -110,7 +110,7 @@ func TestImportLessonsRemovesOtherLessonsOnlyWithPrune(t *testing.T) {
 		"ants": {"import-lessons"},
 		"bees": {"import-lessons", "--prune"},
 	} {
-		store := setEnvironment(t, testutil.CreateMigratedSchema(t))
+		store := setEnvironment(t, testutil.CreateMigratedDatabase(t))
 		require.NoError(t, runFeed(t, "import-lessons", writeLessonFile(t, "ants")))
 
 		require.NoError(t, runFeed(t, append(arguments, writeLessonFile(t, "bees"))...))
@@ -122,7 +122,7 @@ func TestImportLessonsRemovesOtherLessonsOnlyWithPrune(t *testing.T) {
 }
 
 func TestImportVoicesCanBeRepeated(t *testing.T) {
-	store := setEnvironment(t, testutil.CreateMigratedSchema(t))
+	store := setEnvironment(t, testutil.CreateMigratedDatabase(t))
 	directory := testutil.WriteFiles(t, map[string][]byte{"clara.zip": testutil.BuildVoiceArchive(t, nil, []byte("data"))})
 
 	require.NoError(t, runFeed(t, "import-voices", directory))
@@ -134,7 +134,7 @@ func TestImportVoicesCanBeRepeated(t *testing.T) {
 }
 
 func TestImportVoicesRefusesToPruneEveryVoice(t *testing.T) {
-	setEnvironment(t, testutil.CreateMigratedSchema(t))
+	setEnvironment(t, testutil.CreateMigratedDatabase(t))
 
 	assert.ErrorContains(t, runFeed(t, "import-voices", "--prune", t.TempDir()), "would delete every voice")
 }
@@ -147,7 +147,7 @@ func TestInvalidArgumentsGiveTheUsage(t *testing.T) {
 
 func TestAnInvalidSettingIsNamed(t *testing.T) {
 	for name, value := range map[string]string{"DATABASE_URL": "", "PORT": "http"} {
-		setEnvironment(t, testutil.CreateSchema(t))
+		setEnvironment(t, testutil.CreateDatabase(t))
 		t.Setenv(name, value)
 
 		assert.ErrorContains(t, runFeed(t, "serve"), name)

@@ -27,7 +27,7 @@ import (
 // queryTimeout exceeds the production value, which the race detector on a busy machine can reach.
 const queryTimeout = 6 * time.Second
 
-// fixture is a running server that reaches its own schema through a proxy.
+// fixture is a running server that reaches its own database through a proxy.
 type fixture struct {
 	t              *testing.T
 	baseURL        string
@@ -59,7 +59,7 @@ func startServerWithWriteTimeout(t *testing.T, writeTimeout time.Duration) *fixt
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 
-	databaseURL := testutil.CreateMigratedSchema(t)
+	databaseURL := testutil.CreateMigratedDatabase(t)
 	ctx, cancel := context.WithCancel(t.Context())
 	f := &fixture{
 		t:              t,

@@ -27,7 +27,7 @@ type fixture struct {
 
 func newFixture(t *testing.T, library []lesson.Lesson) fixture {
 	t.Parallel()
-	f := fixture{t: t, databaseURL: testutil.CreateMigratedSchema(t), clock: testutil.NewClock(), logs: &testutil.LogBuffer{}}
+	f := fixture{t: t, databaseURL: testutil.CreateMigratedDatabase(t), clock: testutil.NewClock(), logs: &testutil.LogBuffer{}}
 	f.Publisher = Publisher{Store: testutil.OpenStore(t, f.databaseURL), Logger: f.logs.NewLogger(), Now: f.clock.Now}
 	require.NoError(t, f.Store.SaveLibrary(t.Context(), library, false))
 	return f

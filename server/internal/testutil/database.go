@@ -21,24 +21,18 @@ import (
 
 var baseDatabaseURL = cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432/postgres?sslmode=disable")
 
-// CreateSchema creates an empty schema that is dropped after the test, and returns a URL that uses it.
-func CreateSchema(t *testing.T) string {
+// CreateDatabase creates an empty database that is dropped after the test, and returns its URL.
+func CreateDatabase(t *testing.T) string {
 	t.Helper()
-	name := createUniqueName()
-	executeSQL(t, "CREATE SCHEMA "+name)
-	t.Cleanup(func() { executeSQL(t, "DROP SCHEMA "+name+" CASCADE") })
-
-	databaseURL := parseURL(t, baseDatabaseURL)
-	query := databaseURL.Query()
-	query.Set("search_path", name)
-	databaseURL.RawQuery = query.Encode()
-	return databaseURL.String()
+	databaseURL := ReserveDatabaseURL(t)
+	executeSQL(t, "CREATE DATABASE "+strings.TrimPrefix(parseURL(t, databaseURL).Path, "/"))
+	return databaseURL
 }
 
-// CreateMigratedSchema is CreateSchema with the migrations applied.
-func CreateMigratedSchema(t *testing.T) string {
+// CreateMigratedDatabase is CreateDatabase with the migrations applied.
+func CreateMigratedDatabase(t *testing.T) string {
 	t.Helper()
-	databaseURL := CreateSchema(t)
+	databaseURL := CreateDatabase(t)
 	require.NoError(t, storage.Migrate(databaseURL))
 	return databaseURL
 }
